@@ -1,0 +1,10 @@
+const { version } = require('../package.json')
+
+module.exports = {
+  name: 'Lapwing',
+  slug: 'lapwing-browser',
+  version,
+  platforms: ['web'],
+  userInterfaceStyle: 'dark',
+  web: { bundler: 'metro', output: 'single', favicon: '../assets/favicon.png' },
+}

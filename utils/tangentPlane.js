@@ -1,0 +1,48 @@
+import { RAD, wrap180 } from './angles.js'
+import { ECCENTRICITY_SQ, primeRadiusM } from './ellipsoid.js'
+
+const { atan2, cos, hypot, sin } = Math
+
+/**
+ * The plane that touches the ellipsoid at `origin`, in metres: `alongM` runs on the true course
+ * `courseDeg`, and `acrossM` to its right.
+ */
+export function tangentPlane(origin, courseDeg = 0) {
+  const sinLat0 = sin(origin.lat * RAD)
+  const cosLat0 = cos(origin.lat * RAD)
+  const sinCourse = sin(courseDeg * RAD)
+  const cosCourse = cos(courseDeg * RAD)
+  // Earth-centred axes, turned so that the origin's meridian is y = 0.
+  const radius0 = primeRadiusM(sinLat0)
+  const x0 = radius0 * cosLat0
+  const z0 = radius0 * (1 - ECCENTRICITY_SQ) * sinLat0
+
+  return {
+    project(lat, lon) {
+      const sinLat = sin(lat * RAD)
+      const radius = primeRadiusM(sinLat)
+      const fromAxis = radius * cos(lat * RAD)
+      const lonGap = (lon - origin.lon) * RAD
+      const east = fromAxis * sin(lonGap)
+      const north =
+        (radius * (1 - ECCENTRICITY_SQ) * sinLat - z0) * cosLat0 -
+        (fromAxis * cos(lonGap) - x0) * sinLat0
+      return {
+        alongM: east * sinCourse + north * cosCourse,
+        acrossM: east * cosCourse - north * sinCourse,
+      }
+    },
+
+    unproject(alongM, acrossM) {
+      const east = alongM * sinCourse + acrossM * cosCourse
+      const north = alongM * cosCourse - acrossM * sinCourse
+      const up = -(east * east + north * north) / (2 * radius0)
+      const x = x0 - north * sinLat0 + up * cosLat0
+      const z = z0 + north * cosLat0 + up * sinLat0
+      return {
+        lat: atan2(z, hypot(x, east) * (1 - ECCENTRICITY_SQ)) / RAD,
+        lon: wrap180(origin.lon + atan2(east, x) / RAD),
+      }
+    },
+  }
+}
