@@ -25,3 +25,14 @@ export function segmentRectangle({ points, widthM }, segment) {
 }
 
 export const segmentCount = (run) => run.points.length / 2 - 1
+
+/** A run's outline as a closed, anticlockwise ring of `[lat, lon]`. */
+export function runRing(run) {
+  const rectangles = Array.from({ length: segmentCount(run) }, (_, at) => segmentRectangle(run, at))
+  return [
+    ...rectangles.map((corners) => corners[0]),
+    ...rectangles.at(-1).slice(1, 3),
+    ...rectangles.map((corners) => corners[3]).reverse(),
+    rectangles[0][0],
+  ]
+}

@@ -53,6 +53,7 @@ export function planJob(job) {
     order: places.map((place) => first + sweep * place),
     pattern: job.pattern,
     boundary: job.boundary ?? null,
+    corners,
     swathWidthM: job.swathWidthM,
     targetRateLph: job.targetRateLph,
   }
@@ -66,4 +67,31 @@ export const swathOffsetM = (plan, swathIndex, lineShiftM) =>
 export function neighbourSwath(plan, swathIndex, step) {
   if (plan.pattern === 'backforth') return swathIndex + step * plan.sweep
   return plan.order[plan.order.indexOf(swathIndex) + step] ?? null
+}
+
+/** Where a swath centred `acrossM` from A→B enters and leaves the field, or null if it misses. */
+export function swathSpan({ corners, swathWidthM, startM, endM }, acrossM) {
+  if (!corners) return { startM, endM }
+  const edgesM = [acrossM - swathWidthM / 2, acrossM + swathWidthM / 2]
+  const along = []
+  let from = corners.at(-1)
+  for (const to of corners) {
+    if (to.acrossM >= edgesM[0] && to.acrossM <= edgesM[1]) along.push(to.alongM)
+    for (const edgeM of edgesM) {
+      const share = (edgeM - from.acrossM) / (to.acrossM - from.acrossM)
+      if (share > 0 && share < 1) along.push(from.alongM + share * (to.alongM - from.alongM))
+    }
+    from = to
+  }
+  return along.length ? { startM: Math.min(...along), endM: Math.max(...along) } : null
+}
+
+/** The corners of the ground that a job's swaths cover. */
+export function planOutline(plan) {
+  if (plan.boundary) return plan.boundary.map(([lat, lon]) => ({ lat, lon }))
+  return [plan.startM, plan.endM].flatMap((alongM) =>
+    [plan.leftSwath, plan.rightSwath].map((swath) =>
+      plan.plane.unproject(alongM, swathOffsetM(plan, swath, 0))
+    )
+  )
 }

@@ -1,5 +1,5 @@
 import { RAD, wrap180 } from './angles.js'
-import { ECCENTRICITY_SQ, primeRadiusM } from './ellipsoid.js'
+import { earthCentred, ECCENTRICITY_SQ, primeRadiusM } from './ellipsoid.js'
 
 const { atan2, cos, hypot, sin } = Math
 
@@ -12,21 +12,14 @@ export function tangentPlane(origin, courseDeg = 0) {
   const cosLat0 = cos(origin.lat * RAD)
   const sinCourse = sin(courseDeg * RAD)
   const cosCourse = cos(courseDeg * RAD)
-  // Earth-centred axes, turned so that the origin's meridian is y = 0.
   const radius0 = primeRadiusM(sinLat0)
-  const x0 = radius0 * cosLat0
-  const z0 = radius0 * (1 - ECCENTRICITY_SQ) * sinLat0
+  // Longitudes are taken from the origin's meridian, which makes y point east.
+  const { x: x0, z: z0 } = earthCentred(origin.lat, 0)
 
   return {
     project(lat, lon) {
-      const sinLat = sin(lat * RAD)
-      const radius = primeRadiusM(sinLat)
-      const fromAxis = radius * cos(lat * RAD)
-      const lonGap = (lon - origin.lon) * RAD
-      const east = fromAxis * sin(lonGap)
-      const north =
-        (radius * (1 - ECCENTRICITY_SQ) * sinLat - z0) * cosLat0 -
-        (fromAxis * cos(lonGap) - x0) * sinLat0
+      const { x, y: east, z } = earthCentred(lat, lon - origin.lon)
+      const north = (z - z0) * cosLat0 - (x - x0) * sinLat0
       return {
         alongM: east * sinCourse + north * cosCourse,
         acrossM: east * cosCourse - north * sinCourse,

@@ -1,1 +1,21 @@
-export default {}
+export default {
+  title: 'Jobs',
+  create: 'Create job',
+  empty: 'No jobs yet',
+  emptyHint: 'A job is a field’s rate, swath width and A–B line.',
+  status: { draft: 'Draft', active: 'Active', complete: 'Complete' },
+  applied: { real: '{{area}}', sim: '{{area}} simulated' },
+  inFlight: 'In flight · {{when}}',
+  fly: 'Fly',
+  flyNamed: 'Fly {{name}}',
+  menu: 'More for {{name}}',
+  duplicate: 'Duplicate',
+  copyOf: 'Copy of {{name}}',
+  complete: 'Mark complete',
+  reopen: 'Reopen',
+  reopenQuestion: 'Reopen “{{name}}”?',
+  reopenText: 'It is marked complete. Flying it makes it active again.',
+  reopenAndFly: 'Reopen and fly',
+  deleteQuestion: 'Delete “{{name}}”?',
+  deleteText: 'Its coverage, snapshots, flow report and logs go with it. This cannot be undone.',
+}

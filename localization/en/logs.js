@@ -1,1 +1,25 @@
-export default {}
+export default {
+  title: 'Logs',
+  empty: 'No logs yet',
+  emptyHint: 'Each flight of a job is logged here, to replay or export.',
+  open: 'recording',
+  replay: 'Replay',
+  replayOf: 'Replay: {{name}}',
+  export: 'Export',
+  csv: 'Samples as CSV',
+  asKml: 'Track and coverage as KML',
+  play: 'Play',
+  pause: 'Pause',
+  scrubber: 'Place in the log',
+  speed: 'Replay speed',
+  times: '{{speed}}×',
+  place: '{{time}} · {{elapsed}} of {{duration}} · spray off',
+  placeSpraying: '{{time}} · {{elapsed}} of {{duration}} · spray on',
+  kml: {
+    title: { real: '{{name}}, {{time}}', sim: 'SIMULATED: {{name}}, {{time}}' },
+    track: 'Track',
+    coverage: 'Coverage',
+    swath: 'Swath {{swath}}',
+    dry: 'No flow, swath {{swath}}',
+  },
+}

@@ -1,1 +1,22 @@
-export default {}
+export default {
+  title: 'Settings',
+  sections: { units: 'Units', flow: 'Flow', lightbar: 'Lightbar', map: 'Map' },
+  units: 'System',
+  speedUnit: 'Speed',
+  distanceUnit: 'Distance',
+  headings: 'Headings',
+  choices: { metric: 'Metric', imperial: 'Imperial', true: 'True', magnetic: 'Magnetic' },
+  tolerancePct: 'Tolerance',
+  plusMinus: '±{{tolerancePct}} %',
+  alertSound: 'Alert tone',
+  alertSoundHint: 'The banner and the vibration are always on.',
+  usualLoadL: 'Usual load',
+  usualLoadHint: 'What Refilled sets.',
+  ledBrightness: 'LED brightness',
+  ledMetersPerStep: 'Sensitivity',
+  ledStepHint: 'Error per LED.',
+  imagery: 'Satellite imagery',
+  imageryHint: 'Needs a network. Without one, the map shows a grid.',
+  noImagery: 'This build has no imagery, so the map shows a grid.',
+  version: 'Lapwing {{version}}',
+}
