@@ -1,0 +1,16 @@
+import { View } from 'react-native'
+import Hint from './Hint.js'
+import Text from './Text.js'
+
+/** A label on the left and its control on the right, or beneath when there is no room. */
+export default function SettingRow({ label, hint, children }) {
+  return (
+    <View className='min-h-12 flex-row flex-wrap items-center justify-end gap-2'>
+      <View className='min-w-24 flex-1'>
+        <Text variant='strong'>{label}</Text>
+        <Hint text={hint} />
+      </View>
+      <View className='max-w-full'>{children}</View>
+    </View>
+  )
+}

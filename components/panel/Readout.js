@@ -1,0 +1,86 @@
+import sumBy from 'lodash/sumBy.js'
+import { createContext, Fragment, memo, useContext } from 'react'
+import { View } from 'react-native'
+import Arrow from '../svg/Arrow.js'
+import Text from '../Text.js'
+
+/** True around figures that are no longer live, which are then dimmed. */
+export const StaleContext = createContext(false)
+
+// Widths in Barlow, as shares of the font size.
+const NARROW_GLYPHS = { '.': 0.27, ' ': 0.2, ':': 0.37, '−': 0.49, '+': 0.49, '/': 0.48 }
+const figureEms = (text) => sumBy([...text], (glyph) => NARROW_GLYPHS[glyph] ?? 0.545)
+const unitEms = (text) =>
+  sumBy([...text], (glyph) => (/[mM%]/.test(glyph) ? 0.85 : /[ilft]/.test(glyph) ? 0.35 : 0.54))
+const GAP = 3
+const POINTER_EMS = 0.7
+
+/**
+ * A label over a large figure with its unit. `parts` gives several, as `[figure, unit]`. The figure
+ * is `size` points, or as near as fits in `width`. A `stacked` unit moves down beside the caption.
+ * The system's text size does not apply: these are as large as the panel has room for.
+ */
+export default memo(function Readout(props) {
+  const { label, caption, size, width, stacked, pointDeg, tone, testID } = props
+  const stale = useContext(StaleContext)
+  const parts = props.parts ?? [[props.figure, stacked ? '' : (props.unit ?? '')]]
+  const unitSize = size < 44 ? 13 : 17
+  const room = width - sumBy(parts, ([, unit]) => (unit ? unitEms(unit) * unitSize + 2 * GAP : GAP))
+  const ems = sumBy(parts, ([figure]) => figureEms(figure)) + (pointDeg ? POINTER_EMS : 0)
+  const fontSize = Math.min(size, Math.floor((room + GAP) / ems))
+  const lineHeight = Math.round(size * 1.12)
+  const figureTone = stale ? 'stale' : (tone ?? 'white')
+  const small = { tone: stale ? 'stale' : tone, numberOfLines: 1, allowFontScaling: false }
+  const under = [stacked && props.unit, caption].filter(Boolean).join(' ')
+
+  return (
+    <View accessible testID={testID} style={{ width }}>
+      <View className='h-4 flex-row items-center gap-1'>
+        <Text variant={tone === 'white' ? 'tag' : 'label'} {...small}>
+          {label}
+        </Text>
+        {props.trend}
+      </View>
+      <View className='flex-row items-baseline' style={{ height: lineHeight, gap: GAP }}>
+        {pointDeg ? (
+          <View className='self-center pt-0.5'>
+            <Arrow
+              shape='triangle'
+              turnDeg={pointDeg}
+              size={fontSize * POINTER_EMS - GAP}
+              tone={figureTone}
+              label={props.pointLabel}
+            />
+          </View>
+        ) : null}
+        {parts.map(([figure, unit], index) => (
+          <Fragment key={index}>
+            <Text
+              testID={testID && `${testID}-figure`}
+              variant='figure'
+              tone={figureTone}
+              allowFontScaling={false}
+              style={{ fontSize, lineHeight, flexShrink: 0 }}
+            >
+              {figure}
+            </Text>
+            {unit ? (
+              <Text variant='caption' {...small} style={{ fontSize: unitSize, flexShrink: 0 }}>
+                {unit}
+              </Text>
+            ) : null}
+          </Fragment>
+        ))}
+      </View>
+      {under ? (
+        <Text
+          variant='caption'
+          {...small}
+          style={{ fontSize: size < 44 ? 12 : 14, lineHeight: size < 44 ? 14 : 18 }}
+        >
+          {under}
+        </Text>
+      ) : null}
+    </View>
+  )
+})
