@@ -6,7 +6,7 @@ const FILLS = {
   primary: 'bg-action',
   plain: 'bg-control',
   quiet: 'bg-panel',
-  overlay: 'bg-zinc-700/90',
+  overlay: 'bg-zinc-700',
   bare: '',
   danger: 'bg-fault',
   simulator: 'bg-simulator',

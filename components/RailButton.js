@@ -10,7 +10,7 @@ export default function RailButton({ icon, title, label = title, onPress }) {
       aria-label={label}
       disabled={!onPress}
       onPress={onPress}
-      className={`min-h-14 min-w-14 grow items-center justify-center gap-0.5 rounded-lg active:bg-control ${onPress ? '' : 'opacity-40'}`}
+      className={`min-h-14 min-w-14 flex-1 items-center justify-center gap-0.5 rounded-lg active:bg-control ${onPress ? '' : 'opacity-40'}`}
     >
       <Icon name={icon} size={26} />
       <Text variant='strong' numberOfLines={1} allowFontScaling={false} style={{ fontSize: 13 }}>

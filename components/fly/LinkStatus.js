@@ -9,9 +9,9 @@ export default function LinkStatus({ className = '' }) {
   const { phase, source } = useSelect('connection', (link) => link)
   const fix = useLive(({ sample, lost }) => (lost ? null : sample?.fixQuality))
   return (
-    <View testID='link-status' className={`flex-row items-center gap-2 ${className}`}>
+    <View testID='link-status' className={`flex-row items-center gap-1.5 ${className}`}>
       <StatusDot phase={phase} />
-      <View className='shrink flex-row flex-wrap items-baseline gap-x-2'>
+      <View className='shrink flex-row flex-wrap items-baseline gap-x-1.5'>
         <Text variant='strong' allowFontScaling={false} style={{ fontSize: 15 }}>
           {t(phase === 'live' ? `live.${source}` : `phase.${phase}`)}
         </Text>

@@ -4,24 +4,26 @@ import Button from '../Button.js'
 import SimulatorBadge from '../SimulatorBadge.js'
 import LinkStatus from './LinkStatus.js'
 
-export default function PhoneTopBar({ actions }) {
+// Narrower than this, the badge goes under the status and More is the way back.
+const ONE_ROW = 320
+
+export default function PhoneTopBar({ width, actions }) {
   const { t } = useTranslation()
+  const oneRow = width >= ONE_ROW
   return (
-    <View className='h-14 flex-row items-center'>
-      <Button kind='bare' icon='chevron-back' label={t('back')} onPress={actions.back} />
-      <LinkStatus className='flex-1' />
-      {actions.toggleSimulator ? (
-        <Pressable
-          role='button'
-          aria-label={t('fly:controls')}
-          onPress={actions.toggleSimulator}
-          className='h-14 justify-center active:opacity-60'
-        >
-          <SimulatorBadge />
-        </Pressable>
-      ) : (
-        <SimulatorBadge />
+    <View className='h-14 flex-row'>
+      {oneRow && (
+        <Button kind='bare' icon='chevron-back' label={t('back')} onPress={actions.back} />
       )}
+      <Pressable
+        role='button'
+        accessibilityHint={t(actions.toggleSimulator ? 'fly:controls' : 'connection:title')}
+        onPress={actions.toggleSimulator ?? actions.openConnection}
+        className={`flex-1 gap-x-1 active:opacity-60 ${oneRow ? 'flex-row items-center justify-between' : 'items-start justify-center pl-2'}`}
+      >
+        <LinkStatus className='shrink' />
+        <SimulatorBadge />
+      </Pressable>
       <Button kind='bare' icon='ellipsis-horizontal' label={t('more')} onPress={actions.openMenu} />
     </View>
   )

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import Banners from '../Banners.js'
 import Gauge from '../panel/Gauge.js'
 import PhonePanel from '../panel/PhonePanel.js'
+import Trend from '../panel/Trend.js'
 import HomeChip from '../strips/HomeChip.js'
 import WayCard from '../strips/WayCard.js'
 import FlyMap from './FlyMap.js'
@@ -13,6 +14,7 @@ import MapButtons from './MapButtons.js'
 import PhoneTopBar from './PhoneTopBar.js'
 import Rail from './Rail.js'
 
+const RAIL_WIDTH = 72
 const ROOMY_HEIGHT = 356
 
 /** The panel keeps its two rows and stands beside the map, which keeps the screen's height. */
@@ -21,11 +23,12 @@ export default function SidewaysPhone({ width, height, actions, map, panel, hasT
   const roomy = height >= ROOMY_HEIGHT
   return (
     <View className='flex-1 flex-row'>
-      <View className='w-[68px]'>
+      <View style={{ width: RAIL_WIDTH }}>
         <Rail actions={actions} />
       </View>
       <View className='flex-1'>
-        <Lightbar />
+        <PhoneTopBar actions={actions} width={width - RAIL_WIDTH - sideWidth} />
+        <Lightbar className='-mt-1' />
         <FlyMap {...map}>
           <Banners />
           {!map.drawer && <LoadWarning />}
@@ -33,11 +36,10 @@ export default function SidewaysPhone({ width, height, actions, map, panel, hasT
         </FlyMap>
       </View>
       <View style={{ width: sideWidth }}>
-        <PhoneTopBar actions={actions} />
         <View className='flex-1 px-1'>
           {!panel.expanded && hasTarget && (
             <WayCard
-              className='mb-1'
+              className='my-1'
               width={sideWidth - 8}
               actions={actions}
               viewpoint={map.viewpoint}
@@ -49,7 +51,8 @@ export default function SidewaysPhone({ width, height, actions, map, panel, hasT
                 {actions.snapshot && <LineChip />}
                 <MapButtons actions={actions} />
               </View>
-              {roomy && <Gauge width={sideWidth - 16} />}
+              <Gauge width={sideWidth - 16} />
+              {roomy && <Trend width={sideWidth - 16} height={56} />}
             </View>
           )}
         </View>

@@ -20,7 +20,7 @@ export default function UprightPhone({ width, height, actions, map, panel, hasTa
   const showCues = !panel.expanded && !(map.drawer && (hasTarget || !roomy))
   return (
     <View className='flex-1'>
-      <PhoneTopBar actions={actions} />
+      <PhoneTopBar actions={actions} width={width} />
       <Lightbar className='-mt-1' />
       <View className='min-h-[84px] flex-1'>
         <FlyMap {...map}>

@@ -21,6 +21,7 @@ export default function useFlyActions(dialog, setOpen) {
   const toggle = (name) => () => setOpen((open) => (open === name ? null : name))
   const visit = (screen, params) => () => navigation.navigate(screen, params)
   const chooseStrip = visit('Strips', { choosing: true })
+  const openConnection = visit('Connection')
   const openLoad = () => setOpen('load')
 
   function refill() {
@@ -88,8 +89,9 @@ export default function useFlyActions(dialog, setOpen) {
       title: app.flight.getState().job?.name ?? t('noJob'),
       actions: [
         jobId && { icon: 'bookmarks', title: t('snapshots.title'), run: openSnapshots },
+        { icon: 'list', title: t('jobs:title'), run: navigation.popToTop },
         { icon: 'flag', title: t('strips:title'), run: visit('Strips') },
-        { icon: 'wifi', title: t('connection:title'), run: visit('Connection') },
+        { icon: 'wifi', title: t('connection:title'), run: openConnection },
         jobId && { icon: 'create', title: t('editor:edit'), run: visit('JobEditor', { jobId }) },
         { icon: 'terminal', title: t('diagnostics:title'), run: visit('Diagnostics') },
         { icon: 'settings', title: t('settings:title'), run: visit('Settings') },
@@ -98,7 +100,15 @@ export default function useFlyActions(dialog, setOpen) {
     })
 
   return {
-    ...{ refill, openLoad, goToStrip, chooseStrip, openMenu, back: navigation.goBack },
+    ...{
+      refill,
+      openLoad,
+      goToStrip,
+      chooseStrip,
+      openConnection,
+      openMenu,
+      back: navigation.goBack,
+    },
     ...(isSimulating && { toggleSimulator: toggle('simulator') }),
     ...(jobId && {
       snapshot,

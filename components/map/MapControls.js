@@ -27,18 +27,21 @@ export default memo(function MapControls(props) {
           onPress: viewpoint.follow,
           kind: mode === 'follow' ? 'overlay' : 'primary',
         }
-  const buttons = [
-    canFollow && followButton,
-    { icon: 'scan', label: t('fit'), onPress: viewpoint.frame },
+  const follow = canFollow ? [followButton] : []
+  const fit = { icon: 'scan', label: t('fit'), onPress: viewpoint.frame }
+  const zoom = [
     { icon: 'add', label: t('zoomIn'), onPress: () => viewpoint.zoomBy(1) },
     { icon: 'remove', label: t('zoomOut'), onPress: () => viewpoint.zoomBy(-1) },
-  ].filter(Boolean)
+  ]
 
-  const [mostColumns, rows] = [room.width, room.height].map((side) =>
+  // The buttons keep to the right half, clear of the aircraft.
+  const [mostColumns, rows] = [room.width / 2 - 2 * GAP, room.height].map((side) =>
     Math.floor((side + GAP) / CONTROL_PITCH)
   )
-  if (!rows || !mostColumns) return null
-  const shown = buttons.slice(0, rows * mostColumns)
+  const shown = [[...follow, fit, ...zoom], [...follow, ...zoom], [...follow, fit], follow].find(
+    (buttons) => buttons.length <= rows * mostColumns
+  )
+  if (!shown?.length) return null
   const columns = Math.ceil(shown.length / rows)
   return (
     <View className='absolute bottom-0 w-full flex-row items-end gap-2' style={touch.childrenOnly}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { useLive } from '../../stores/hooks.js'
+import { useLive, useSelect } from '../../stores/hooks.js'
 import { DASH } from '../../utils/figures.js'
 import CrossTrack from './CrossTrack.js'
 import LiveReadout from './LiveReadout.js'
@@ -9,12 +9,14 @@ import Readout from './Readout.js'
 import Swath from './Swath.js'
 import useLastPass from './useLastPass.js'
 
-/** The six smaller figures, in as many columns as there are `widths`. */
-export default function Details({ widths, size, onOpenLoad }) {
+/** The smaller figures, in as many columns as there are `widths`. */
+export default function Details({ widths, size, withTargetRate, onOpenLoad }) {
   const { t } = useTranslation('panel')
   const lastPass = useLastPass()
   const incomplete = useLive(({ progress }) => progress?.incomplete)
+  const targetRateLph = useSelect('flight', ({ job }) => job?.targetRateLph)
   const cell = (place) => ({ size, width: widths[place % widths.length] })
+  const later = withTargetRate ? 4 : 3
   return (
     <View className='shrink flex-row flex-wrap gap-y-2'>
       <CrossTrack {...cell(0)} />
@@ -27,21 +29,30 @@ export default function Details({ widths, size, onOpenLoad }) {
         select={({ progress }) => progress?.appliedAreaHa}
         {...cell(2)}
       />
+      {withTargetRate && (
+        <LiveReadout
+          testID='target-rate'
+          label={t('targetRate')}
+          quantity='rate'
+          select={() => targetRateLph}
+          {...cell(3)}
+        />
+      )}
       <LiveReadout
         testID='applied-rate'
         label={t('appliedRate')}
         quantity='rate'
         select={({ reading }) => reading?.appliedRateLph}
-        {...cell(3)}
+        {...cell(later)}
       />
-      <LoadLeft onPress={onOpenLoad} {...cell(4)} />
+      <LoadLeft onPress={onOpenLoad} {...cell(later + 1)} />
       <Readout
         testID='last-pass'
         label={t('lastPass')}
         figure={DASH}
         unit={lastPass && t('units:percent')}
         {...lastPass}
-        {...cell(5)}
+        {...cell(later + 2)}
       />
     </View>
   )

@@ -12,9 +12,13 @@ import { StaleContext } from './Readout.js'
 
 const POINTS_PER_DEG = 4.4
 const LABEL_DEG = 10
+const LABEL_WIDTH = 24
 const MARKER = 16
 
-const Scale = memo(function Scale({ middleDeg, reachDeg, tone }) {
+const Scale = memo(function Scale({ middleDeg, width, tone }) {
+  const reachDeg = Math.ceil(width / 2 / POINTS_PER_DEG / LABEL_DEG) * LABEL_DEG
+  // A label that the edge could cut is left off, since "220" would read as "20".
+  const labelledDeg = (width - LABEL_WIDTH) / 2 / POINTS_PER_DEG - LABEL_DEG / 2
   return range(middleDeg - reachDeg, middleDeg + reachDeg + 1, LABEL_DEG).map((deg) => (
     <View
       key={wrap360(deg)}
@@ -22,9 +26,11 @@ const Scale = memo(function Scale({ middleDeg, reachDeg, tone }) {
       style={{ left: (deg - middleDeg) * POINTS_PER_DEG - 20 }}
     >
       <View className='mt-2 h-2.5 w-0.5 bg-line' />
-      <Text variant='label' tone={tone} allowFontScaling={false}>
-        {compass(deg)}
-      </Text>
+      {Math.abs(deg - middleDeg) <= labelledDeg && (
+        <Text variant='label' tone={tone} allowFontScaling={false}>
+          {compass(deg)}
+        </Text>
+      )}
     </View>
   ))
 })
@@ -43,7 +49,6 @@ export default function HeadingTape({ width }) {
     }
   })
   const middleDeg = Math.round(headingDeg / LABEL_DEG) * LABEL_DEG
-  const reachDeg = Math.ceil(width / 2 / POINTS_PER_DEG / LABEL_DEG) * LABEL_DEG
   const edge = (width - MARKER) / 2
   const markerX = clamp(offCourseDeg * POINTS_PER_DEG, -edge, edge)
 
@@ -56,7 +61,7 @@ export default function HeadingTape({ width }) {
             transform: [{ translateX: width / 2 + (middleDeg - headingDeg) * POINTS_PER_DEG }],
           }}
         >
-          <Scale middleDeg={middleDeg} reachDeg={reachDeg} tone={stale ? 'stale' : 'caption'} />
+          <Scale middleDeg={middleDeg} width={width} tone={stale ? 'stale' : 'caption'} />
         </View>
       )}
       {course ? (

@@ -24,19 +24,24 @@ export default memo(function Readout(props) {
   const { label, caption, size, width, stacked, pointDeg, tone, testID } = props
   const stale = useContext(StaleContext)
   const parts = props.parts ?? [[props.figure, stacked ? '' : (props.unit ?? '')]]
-  const unitSize = size < 44 ? 13 : 17
+  const isSmall = size < 50
+  const unitSize = isSmall ? 13 : 17
   const room = width - sumBy(parts, ([, unit]) => (unit ? unitEms(unit) * unitSize + 2 * GAP : GAP))
   const ems = sumBy(parts, ([figure]) => figureEms(figure)) + (pointDeg ? POINTER_EMS : 0)
   const fontSize = Math.min(size, Math.floor((room + GAP) / ems))
   const lineHeight = Math.round(size * 1.12)
   const figureTone = stale ? 'stale' : (tone ?? 'white')
   const small = { tone: stale ? 'stale' : tone, numberOfLines: 1, allowFontScaling: false }
-  const under = [stacked && props.unit, caption].filter(Boolean).join(' ')
+  const under = [stacked && props.unit, caption].filter(Boolean).join(' · ')
 
   return (
     <View accessible testID={testID} style={{ width }}>
       <View className='h-4 flex-row items-center gap-1'>
-        <Text variant={tone === 'white' ? 'tag' : 'label'} {...small}>
+        <Text
+          variant={tone === 'white' ? 'tag' : 'label'}
+          {...small}
+          style={isSmall ? null : { fontSize: 14, lineHeight: 16 }}
+        >
           {label}
         </Text>
         {props.trend}
@@ -76,7 +81,7 @@ export default memo(function Readout(props) {
         <Text
           variant='caption'
           {...small}
-          style={{ fontSize: size < 44 ? 12 : 14, lineHeight: size < 44 ? 14 : 18 }}
+          style={{ fontSize: isSmall ? 12 : 14, lineHeight: isSmall ? 14 : 18 }}
         >
           {under}
         </Text>

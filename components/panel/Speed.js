@@ -10,7 +10,7 @@ export default function Speed(cell) {
     <LiveReadout
       testID='speed'
       label={t('speed')}
-      caption={t('speedCaption')}
+      caption={t(cell.stacked ? 'speedCaptionShort' : 'speedCaption')}
       quantity='speed'
       select={({ sample }) => sample?.speedKn}
       trend={

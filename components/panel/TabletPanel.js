@@ -16,10 +16,9 @@ import Trend from './Trend.js'
 const CARD = 'gap-2 rounded-xl bg-panel px-3 py-2.5'
 const PADDING = 24
 const GAP = 8
-const REPORT_WIDTH = 80
+const REPORT_WIDTH = 88
 const SIDE_BY_SIDE = 840
 const INLINE_UNITS = 540
-const DETAILS_IN_ONE_ROW = 700
 
 /** Everything at once. */
 export default function TabletPanel({ width, actions }) {
@@ -30,10 +29,10 @@ export default function TabletPanel({ width, actions }) {
   const stacked = flowWidth < INLINE_UNITS
   const cells = (inner, shares) =>
     columns(inner, shares).map((column) => ({ size: stacked ? 56 : 62, stacked, width: column }))
-  const [speed, altitude, heading] = cells(flightWidth, [30, 43, 27])
+  const [speed, altitude, heading] = cells(flightWidth, [32, 40, 28])
   const [flow, target, deviation] = cells(flowWidth, stacked ? [33, 33, 34] : [35, 35, 30])
   const [gaugeWidth, trendWidth] = columns(flowWidth - 2 * GAP, [1, 1])
-  const detailShares = width >= DETAILS_IN_ONE_ROW ? [19, 12, 16, 19, 20, 14] : [1, 1, 1]
+  const detailShares = sideBySide ? [16, 10, 14, 16, 16, 16, 12] : [1, 1, 1, 1]
 
   return (
     <View testID='panel' className='gap-2 py-2' style={{ width }}>
@@ -60,11 +59,12 @@ export default function TabletPanel({ width, actions }) {
       </View>
       <View className='flex-row items-center justify-between rounded-xl bg-panel py-2 pl-3'>
         <Details
+          withTargetRate
           widths={columns(width - PADDING - REPORT_WIDTH, detailShares)}
           size={32}
           onOpenLoad={actions.openLoad}
         />
-        <View style={{ width: REPORT_WIDTH }}>
+        <View className='h-14' style={{ width: REPORT_WIDTH }}>
           <RailButton icon='document-text' title={t('report')} onPress={actions.openReport} />
         </View>
       </View>

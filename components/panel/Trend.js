@@ -60,7 +60,9 @@ export default function Trend({ width, height }) {
       >
         {t('trendSpan')}
       </Text>
-      <Trace width={width} height={height} />
+      <View>
+        <Trace width={width} height={height} />
+      </View>
     </View>
   )
 }

@@ -13,6 +13,8 @@ import useAge from '../useAge.js'
 import TurnArrow from './TurnArrow.js'
 import { turnText } from './wayText.js'
 
+const GAP = 5
+
 function Caution({ icon, text }) {
   return (
     <View role='alert' className='flex-row items-center gap-1.5 rounded bg-caution px-2 py-0.5'>
@@ -38,7 +40,7 @@ export default function WayFigures({ kind, place, width, children }) {
   const light = isStrip && way.etaMs && !way.landed ? daylightWarning(place, way.etaMs) : null
 
   const size = Math.min(56, Math.max(36, Math.round(width / 9.5)))
-  const [arrow, ...main] = columns(width, [15, 25, 29, 31])
+  const [arrow, ...main] = columns(width, [14, 27, 28, 31])
   const lesser = columns(width, [27, 33, 40]).map((column) => ({
     size: size * 0.65,
     width: column,
@@ -50,7 +52,7 @@ export default function WayFigures({ kind, place, width, children }) {
 
   return (
     <StaleContext value={stale}>
-      <View className='flex-row'>
+      <View className='flex-row justify-between'>
         <View className='justify-end pr-1.5' style={{ width: arrow }}>
           <View className='items-center'>
             <TurnArrow turnDeg={way.turnDeg} size={size} tone={tone} />
@@ -73,7 +75,7 @@ export default function WayFigures({ kind, place, width, children }) {
             ? { figure: t(`way.arrived.${kind}`) }
             : { figure: format.direction(way.bearingDeg, fix), unit: format.north })}
           size={size}
-          width={main[0]}
+          width={main[0] - GAP}
         />
         <Readout
           testID='distance'
@@ -81,7 +83,7 @@ export default function WayFigures({ kind, place, width, children }) {
           figure={format.figure('distance', way.distanceM)}
           unit={format.unit('distance')}
           size={size}
-          width={main[1]}
+          width={main[1] - GAP}
         />
         <Readout
           testID='to-go'

@@ -5,7 +5,6 @@ import editor from './editor.js'
 import entry from './entry.js'
 import fly from './fly.js'
 import jobs from './jobs.js'
-import link from './link.js'
 import logs from './logs.js'
 import map from './map.js'
 import panel from './panel.js'
@@ -23,7 +22,6 @@ export default {
   entry,
   fly,
   jobs,
-  link,
   logs,
   map,
   panel,

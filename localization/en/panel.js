@@ -1,6 +1,7 @@
 export default {
   speed: 'SPEED',
   speedCaption: 'ground speed',
+  speedCaptionShort: 'ground',
   faster: 'Speeding up',
   slower: 'Slowing down',
   altitude: 'ALTITUDE',
@@ -33,6 +34,7 @@ export default {
   swath: 'SWATH',
   area: 'AREA',
   incomplete: 'incomplete',
+  targetRate: 'TARGET RATE',
   appliedRate: 'APPLIED RATE',
   lastPass: 'LAST PASS',
   lastPassBrief: 'last pass',
