@@ -8,7 +8,7 @@ export default function Notice({ text, actions, stays }) {
   const { t } = useTranslation()
   const { notices } = useApp()
   return (
-    <View className='min-h-11 flex-row flex-wrap items-center justify-end gap-1 rounded-lg border border-line bg-panel p-1'>
+    <View className='min-h-11 flex-row flex-wrap content-center items-center justify-end gap-1 rounded-lg border border-line bg-panel p-1'>
       <Text
         variant='strong'
         role='status'

@@ -6,7 +6,7 @@ import Text from './Text.js'
 export default function SettingRow({ label, hint, children }) {
   return (
     <View className='min-h-12 flex-row flex-wrap items-center justify-end gap-2'>
-      <View className='min-w-24 flex-1'>
+      <View className={`flex-1 ${hint ? 'min-w-24' : 'min-w-[72px]'}`}>
         <Text variant='strong'>{label}</Text>
         <Hint text={hint} />
       </View>

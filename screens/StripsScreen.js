@@ -55,7 +55,7 @@ export default function StripsScreen({ navigation, route }) {
         </View>
       )}
       <Button
-        className='flex-1'
+        className='grow'
         kind='primary'
         icon='locate'
         title={t('addHere')}
@@ -63,8 +63,7 @@ export default function StripsScreen({ navigation, route }) {
         onPress={addHere}
       />
       <Button
-        className='flex-1'
-        icon='add'
+        className='grow'
         title={t('addOnMap')}
         onPress={() => navigation.navigate('StripEditor')}
       />

@@ -10,7 +10,8 @@ import { storeOf, watch } from './store.js'
 
 /**
  * The job in flight, and the path of every sample: one pure step, the replies to the unit, and then
- * the stores. The database is written later, in one save. `runs` is the finished coverage; the open run is in the live store.
+ * the stores. The database is written later, in one save. `runs` is the finished coverage; the
+ * open run is in the live store.
  */
 export function createFlight(app) {
   const { connection, jobs, live, memory, settings, storage } = app

@@ -119,13 +119,13 @@ export const degreesText = (degrees) =>
     .replace(/\.?0+$/, '')
     .replace(/^-0$/, '0')
 
-/** A position as a chart gives it: 33°54.720′S 147°13.260′E. */
+/** A position as a chart gives it: 33°54.720'S 147°13.260'E. */
 export function positionText(position) {
   const angleText = (axis) => {
     const thousandths = Math.round(Math.abs(position[axis]) * 60000)
     const minutes = ((thousandths % 60000) / 1000).toFixed(3).padStart(6, '0')
     const letter = AXES[axis].letters[position[axis] < 0 && thousandths ? 1 : 0]
-    return `${Math.floor(thousandths / 60000)}°${minutes}′${letter}`
+    return `${Math.floor(thousandths / 60000)}°${minutes}'${letter}`
   }
   return `${angleText('lat')} ${angleText('lon')}`
 }

@@ -7,7 +7,7 @@ export default function MapForm({ map, scrollRef, children }) {
   const wide = width > height
   return (
     <View className={`flex-1 ${wide ? 'flex-row' : ''}`}>
-      <View style={{ flex: wide ? 6 : 4 }}>{map}</View>
+      <View style={{ flex: wide ? 6 : 5 }}>{map}</View>
       <View style={{ flex: 5, maxWidth: wide ? 460 : undefined }}>
         <Page ref={scrollRef}>{children}</Page>
       </View>

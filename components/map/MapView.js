@@ -8,10 +8,11 @@ import Aeroplane from '../svg/Aeroplane.js'
 import touch from '../touch.js'
 import useSize from '../useSize.js'
 import { metresPerPoint } from './camera.js'
+import { CONTROL_PITCH, controlColumns } from './controlColumns.js'
 import CurrentSwath from './CurrentSwath.js'
 import Ground from './Ground.js'
 import ImageryLayer from './ImageryLayer.js'
-import MapControls, { CONTROL_PITCH } from './MapControls.js'
+import MapControls from './MapControls.js'
 import Mark from './Mark.js'
 import useMapGestures from './useMapGestures.js'
 import { cameraFor } from './viewpoint.js'
@@ -39,7 +40,10 @@ export default function MapView(props) {
   const looking = useStore(viewpoint)
 
   const paddingBottom = hasImagery ? LOGO_HEIGHT : PADDING
-  const inset = { top: room.width ? height - paddingBottom - room.height : 0, right: CONTROL_PITCH }
+  const inset = {
+    top: room.width ? height - paddingBottom - room.height : 0,
+    right: controlColumns(room, Boolean(aircraft)).length * CONTROL_PITCH,
+  }
   const camera = cameraFor(looking, { width, height, inset, places, aircraft, trackUp })
   useLayoutEffect(() => viewpoint.setShown(camera))
 

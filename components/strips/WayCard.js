@@ -43,7 +43,7 @@ function Offers({ target: { kind, place, snapshot }, actions }) {
   const other = kind === 'snapshot' ? 'lastFlow' : 'snapshot'
   return (
     <Button
-      icon={ICONS[other]}
+      className='flex-1'
       title={t(`way.leadTo.${other}`)}
       onPress={() => destination.goTo(other, snapshot.id)}
     />

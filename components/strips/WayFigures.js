@@ -28,7 +28,7 @@ function Caution({ icon, text }) {
 
 /**
  * The way to a `place` of some `kind`, from the last fix. Figures that are old are dimmed.
- * `children` stand between the main figures and the lesser ones.
+ * `children` are buttons: under a strip's main figures, or beside a point's lesser ones.
  */
 export default function WayFigures({ kind, place, width, children }) {
   const { t } = useTranslation('strips')
@@ -40,8 +40,8 @@ export default function WayFigures({ kind, place, width, children }) {
   const light = isStrip && way.etaMs && !way.landed ? daylightWarning(place, way.etaMs) : null
 
   const size = Math.min(56, Math.max(36, Math.round(width / 9.5)))
-  const [arrow, ...main] = columns(width, [14, 27, 28, 31])
-  const lesser = columns(width, [27, 33, 40]).map((column) => ({
+  const [arrow, ...main] = columns(width, [15, 26, 28, 31])
+  const lesser = columns(width, isStrip ? [27, 33, 40] : [25, 38, 37]).map((column) => ({
     size: size * 0.65,
     width: column,
   }))
@@ -53,20 +53,18 @@ export default function WayFigures({ kind, place, width, children }) {
   return (
     <StaleContext value={stale}>
       <View className='flex-row justify-between'>
-        <View className='justify-end pr-1.5' style={{ width: arrow }}>
-          <View className='items-center'>
-            <TurnArrow turnDeg={way.turnDeg} size={size} tone={tone} />
-            <Text
-              testID='turn'
-              variant='strong'
-              tone={tone}
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{ fontSize: size * 0.38 }}
-            >
-              {turnText(t, way.turnDeg)}
-            </Text>
-          </View>
+        <View className='items-center justify-end pr-1' style={{ width: arrow }}>
+          <TurnArrow turnDeg={way.turnDeg} size={size} tone={tone} />
+          <Text
+            testID='turn'
+            variant='strong'
+            tone={tone}
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={{ fontSize: Math.floor(arrow * 0.3) }}
+          >
+            {turnText(t, way.turnDeg)}
+          </Text>
         </View>
         <Readout
           testID='bearing'
@@ -100,7 +98,7 @@ export default function WayFigures({ kind, place, width, children }) {
           text={t(`way.${light.kind}`, { time: timeOfDay(light.sunsetMs) })}
         />
       )}
-      {children}
+      {isStrip && children}
       <View className='flex-row'>
         <Readout testID='eta' label={t('way.eta')} figure={timeOfDay(way.etaMs)} {...lesser[0]} />
         {isStrip ? (
@@ -123,13 +121,16 @@ export default function WayFigures({ kind, place, width, children }) {
             />
           </>
         ) : (
-          <Readout
-            testID='pass-direction'
-            label={t(`way.direction.${kind}`)}
-            figure={format.direction(place.headingDeg, place)}
-            unit={format.north}
-            {...lesser[2]}
-          />
+          <>
+            <Readout
+              testID='pass-direction'
+              label={t(`way.direction.${kind}`)}
+              figure={format.direction(place.headingDeg, place)}
+              unit={format.north}
+              {...lesser[1]}
+            />
+            {children}
+          </>
         )}
       </View>
       {place.note ? (

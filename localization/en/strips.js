@@ -49,7 +49,7 @@ export default {
     ahead: 'Ahead',
     arrived: { strip: 'At strip', snapshot: 'At point', lastFlow: 'At point' },
     title: { snapshot: 'Snapshot, swath {{swath}}', lastFlow: 'Last flow, swath {{swath}}' },
-    leadTo: { snapshot: 'Lead to the snapshot’s point', lastFlow: 'Lead to where flow stopped' },
+    leadTo: { snapshot: 'Lead to the snapshot', lastFlow: 'Lead to the last flow' },
     lastFlowMark: 'Flow stopped',
     old: 'Figures are {{age}} old',
     noPosition: 'Waiting for a position',
