@@ -29,8 +29,9 @@ export function readPositionCells(cell, columns) {
  * a comma is for thousands; a point is too, in a file whose decimals take a comma.
  */
 export function elevationMarks(elevations, latitudes) {
-  const markIn = (cells) => cells.map(decimalMarkOf).find(Boolean)
-  const decimal = markIn(elevations) ?? markIn(latitudes)
+  // A latitude has no thousands, so any mark in one is the decimal mark.
+  const decimal =
+    elevations.map(decimalMarkOf).find(Boolean) ?? /\d([.,])\d/.exec(latitudes.join(' '))?.[1]
   if (decimal === ',') return { thousands: ',.' }
   return { thousands: ',', decimal }
 }

@@ -36,27 +36,26 @@ export function createBleLink({ getManager, askPermission, clock }) {
     let manager, timer, pieceBytes
     let closed = false
 
-    async function whileOpen(step) {
-      const result = await step
+    // Each step takes the manager from here, so that none starts after a close.
+    function ble() {
       if (closed) throw new LinkError('cancelled')
-      return result
+      return manager
     }
 
     async function establish() {
-      await whileOpen(released)
-      manager = await whileOpen(radio())
+      await released
+      manager = await radio()
+      const connecting = ble().connectToDevice(id, { timeout: BLE_CONNECT_TIMEOUT_MS })
       timer = clock.setTimeout(() => fail(new LinkError('timeout')), BLE_CONNECT_TIMEOUT_MS)
-      await whileOpen(manager.connectToDevice(id, { timeout: BLE_CONNECT_TIMEOUT_MS }))
-      subscriptions.push(manager.onDeviceDisconnected(id, () => fail(new LinkError('closed'))))
-      const device = await whileOpen(manager.requestMTUForDevice(id, WANTED_MTU).catch(ignore))
+      await connecting
+      subscriptions.push(ble().onDeviceDisconnected(id, () => fail(new LinkError('closed'))))
+      const device = await ble().requestMTUForDevice(id, WANTED_MTU).catch(ignore)
       pieceBytes = Math.min((device?.mtu ?? DEFAULT_MTU) - ATT_HEADER_BYTES, MAX_WRITE_BYTES)
-      await whileOpen(manager.discoverAllServicesAndCharacteristicsForDevice(id))
+      await ble().discoverAllServicesAndCharacteristicsForDevice(id)
       const { service, firmware } = DEVICE_INFORMATION
-      const version = await whileOpen(
-        manager.readCharacteristicForDevice(id, service, firmware).catch(ignore)
-      )
+      const version = await ble().readCharacteristicForDevice(id, service, firmware).catch(ignore)
       subscriptions.push(
-        manager.monitorCharacteristicForDevice(id, UART.service, UART.notify, (error, packet) =>
+        ble().monitorCharacteristicForDevice(id, UART.service, UART.notify, (error, packet) =>
           error ? fail(error) : onBytes(toByteArray(packet.value ?? ''))
         )
       )
@@ -72,9 +71,7 @@ export function createBleLink({ getManager, askPermission, clock }) {
       async write(bytes) {
         for (let at = 0; at < bytes.length; at += pieceBytes) {
           const piece = fromByteArray(bytes.subarray(at, at + pieceBytes))
-          await whileOpen(
-            manager.writeCharacteristicWithResponseForDevice(id, UART.service, UART.write, piece)
-          )
+          await ble().writeCharacteristicWithResponseForDevice(id, UART.service, UART.write, piece)
         }
       },
       close() {

@@ -19,7 +19,6 @@ export async function openSqlite(bytes) {
     execAsync: async (sql) => void db.exec(sql),
     runAsync: async (sql, values) => void db.run(sql, values),
     getAllAsync: async (sql, values) => all(sql, values),
-    /** The file as a kill would leave it: an open transaction is lost. */
     fileBytes: () => db.export(),
     /** SQLite then fails with "database or disk is full" when it needs another page. */
     fillDisk: () => db.exec('PRAGMA max_page_count = 1'),
