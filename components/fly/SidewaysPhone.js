@@ -36,10 +36,10 @@ export default function SidewaysPhone({ width, height, actions, map, panel, hasT
         </FlyMap>
       </View>
       <View style={{ width: sideWidth }}>
-        <View className='flex-1 px-1'>
+        <View className={`flex-1 px-1 ${roomy ? 'py-1' : 'pb-px'}`}>
           {!panel.expanded && hasTarget && (
             <WayCard
-              className='my-1'
+              room={roomy ? 'usual' : 'tight'}
               width={sideWidth - 8}
               actions={actions}
               viewpoint={map.viewpoint}

@@ -21,8 +21,9 @@ const RAIL_WIDTH = 88
 const CARD_WIDTH = 420
 // From this width the lightbar fits in the top bar, and the way to a strip beside the map.
 const WIDE = 860
+const TALL = 720
 
-export default function Tablet({ width, actions, map, hasTarget }) {
+export default function Tablet({ width, height, actions, map, hasTarget }) {
   const { t } = useTranslation()
   const jobName = useSelect('flight', ({ job }) => job?.name)
   const inner = width - RAIL_WIDTH
@@ -54,7 +55,9 @@ export default function Tablet({ width, actions, map, hasTarget }) {
         </View>
         {!wide && <Lightbar className='mb-1' />}
         <View className='flex-1 flex-row gap-2'>
-          {hasTarget && wide && <WayCard width={CARD_WIDTH} {...card} />}
+          {hasTarget && wide && (
+            <WayCard width={CARD_WIDTH} room={height >= TALL ? 'tall' : 'usual'} {...card} />
+          )}
           <FlyMap {...map}>
             {hasTarget && !wide && !map.drawer && <WayCard width={inner - 16} {...card} />}
             <View className='flex-row gap-2' style={touch.childrenOnly}>

@@ -41,7 +41,7 @@ export default function PhonePanel({ width, expanded, onExpand, actions }) {
       <GestureDetector gesture={swipe}>
         <View
           collapsable={false}
-          className='gap-2 pb-2 pt-6'
+          className='gap-2 pb-1.5 pt-5'
           style={{ paddingHorizontal: padding }}
         >
           <View testID='panel-row' className='flex-row'>
@@ -59,7 +59,7 @@ export default function PhonePanel({ width, expanded, onExpand, actions }) {
             aria-label={t(expanded ? 'collapse' : 'expand')}
             aria-expanded={expanded}
             onPress={() => onExpand(!expanded)}
-            className='absolute left-0 right-0 top-0 h-14 items-center pt-2 active:opacity-60'
+            className='absolute left-0 right-0 top-0 h-14 items-center pt-1.5 active:opacity-60'
           >
             <View className='h-[5px] w-11 rounded-full bg-line' />
           </Pressable>

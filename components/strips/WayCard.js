@@ -6,9 +6,15 @@ import { fixed } from '../../utils/figures.js'
 import Button from '../Button.js'
 import Icon from '../Icon.js'
 import Text from '../Text.js'
+import FixAge from './FixAge.js'
 import WayFigures from './WayFigures.js'
 
 const PADDING = 10
+const ROOMS = {
+  tight: { header: '-my-2', gap: 2 },
+  usual: { header: '-mb-1.5', gap: 6 },
+  tall: { header: '', gap: 12 },
+}
 const ICONS = { strip: 'flag', snapshot: 'bookmark', lastFlow: 'water' }
 
 /** Refilled and Resume on the ground at a strip, or the choice between a snapshot's two points. */
@@ -50,7 +56,8 @@ function Offers({ target: { kind, place, snapshot }, actions }) {
   )
 }
 
-export default function WayCard({ width, actions, viewpoint, className = '' }) {
+/** `room` is the height that it has: 'tight', 'usual' or 'tall'. */
+export default function WayCard({ width, room = 'usual', actions, viewpoint }) {
   const { t } = useTranslation('strips')
   const { destination } = useApp()
   const target = useSelect('destination', (state) => state.target)
@@ -58,31 +65,38 @@ export default function WayCard({ width, actions, viewpoint, className = '' }) {
   if (!target) return null
 
   const { kind, place } = target
+  const { header, gap } = ROOMS[room]
   const title = place.name ?? t(`way.title.${kind}`, { swath: fixed(place.swathIndex) })
   return (
     <View
       testID='way-card'
-      className={`shrink overflow-hidden rounded-xl bg-panel ${className}`}
+      className='shrink overflow-hidden rounded-xl bg-panel'
       style={{ width }}
     >
-      <View className='-mb-2 flex-row'>
+      <View className={`flex-row ${header}`}>
         <Pressable
           role='button'
           aria-label={t('way.choose', { title })}
           onPress={actions.chooseStrip}
-          className='flex-1 flex-row items-center gap-2 pl-3 active:opacity-60'
+          className='flex-1 justify-center pl-3 active:opacity-60'
         >
-          <Icon name={kind === 'strip' && place.id === homeId ? 'home' : ICONS[kind]} tone='way' />
-          <Text variant='heading' numberOfLines={1} allowFontScaling={false} className='shrink'>
-            {title}
-          </Text>
-          <Icon name='chevron-down' size={18} />
+          <View className='flex-row items-center gap-2'>
+            <Icon
+              name={kind === 'strip' && place.id === homeId ? 'home' : ICONS[kind]}
+              tone='way'
+            />
+            <Text variant='heading' numberOfLines={1} allowFontScaling={false} className='shrink'>
+              {title}
+            </Text>
+            <Icon name='chevron-down' size={18} />
+          </View>
+          <FixAge />
         </Pressable>
         <Button kind='bare' icon='scan' label={t('way.fit')} onPress={viewpoint.frame} />
         <Button kind='bare' icon='close' label={t('way.stop')} onPress={destination.stop} />
       </View>
-      <ScrollView contentContainerStyle={{ paddingHorizontal: PADDING, paddingBottom: 8, gap: 6 }}>
-        <WayFigures kind={kind} place={place} width={width - 2 * PADDING}>
+      <ScrollView contentContainerStyle={{ paddingHorizontal: PADDING, paddingBottom: gap, gap }}>
+        <WayFigures kind={kind} place={place} width={width - 2 * PADDING} tall={room === 'tall'}>
           <Offers target={target} actions={actions} />
         </WayFigures>
       </ScrollView>

@@ -5,67 +5,45 @@ import { wayTo } from '../../flight/way.js'
 import { useFormat, useLive } from '../../stores/hooks.js'
 import { liveFix } from '../../stores/live.js'
 import { DASH, timeOfDay } from '../../utils/figures.js'
-import Icon from '../Icon.js'
 import { columns } from '../panel/columns.js'
 import Readout, { StaleContext } from '../panel/Readout.js'
 import Text from '../Text.js'
-import useAge from '../useAge.js'
-import TurnArrow from './TurnArrow.js'
-import { turnText } from './wayText.js'
+import Caution from './Caution.js'
+import TurnCue from './TurnCue.js'
 
 const GAP = 5
-
-function Caution({ icon, text }) {
-  return (
-    <View role='alert' className='flex-row items-center gap-1.5 rounded bg-caution px-2 py-0.5'>
-      <Icon name={icon} size={16} tone='black' />
-      <Text variant='strong' tone='black' allowFontScaling={false} className='shrink'>
-        {text}
-      </Text>
-    </View>
-  )
-}
+const TALL_SIZE = 68
 
 /**
- * The way to a `place` of some `kind`, from the last fix. Figures that are old are dimmed.
+ * The way to a `place` of some `kind`, from the last fix. Figures that are old are dimmed, and
+ * the main ones take two rows when there is room to be `tall`.
  * `children` are buttons: under a strip's main figures, or beside a point's lesser ones.
  */
-export default function WayFigures({ kind, place, width, children }) {
+export default function WayFigures({ kind, place, width, tall, children }) {
   const { t } = useTranslation('strips')
   const format = useFormat()
   const { fix, stale } = useLive((live) => ({ fix: live.lastFix, stale: !liveFix(live) }))
-  const age = useAge(fix && stale ? fix.rxMs : null)
   const way = fix ? wayTo(fix, place) : {}
   const isStrip = kind === 'strip'
   const light = isStrip && way.etaMs && !way.landed ? daylightWarning(place, way.etaMs) : null
 
-  const size = Math.min(56, Math.max(36, Math.round(width / 9.5)))
-  const [arrow, ...main] = columns(width, [15, 26, 28, 31])
+  const rowSize = Math.min(56, Math.max(36, Math.round(width / 9.5)))
+  const size = tall ? TALL_SIZE : rowSize
+  const [arrow, ...main] = tall
+    ? columns(2 * width, [1, 1, 1, 1])
+    : columns(width, [15, 26, 28, 31])
   const lesser = columns(width, isStrip ? [27, 33, 40] : [25, 38, 37]).map((column) => ({
-    size: size * 0.65,
+    size: rowSize * (tall ? 0.76 : 0.65),
     width: column,
   }))
-  const tone = stale ? 'stale' : 'way'
   const orUnknown = (isKnown, figure, unit) =>
     isKnown ? { figure, unit } : { figure: DASH, unit: t('unknown') }
   const runway = isStrip && format.runway(place)
 
   return (
     <StaleContext value={stale}>
-      <View className='flex-row justify-between'>
-        <View className='items-center justify-end pr-1' style={{ width: arrow }}>
-          <TurnArrow turnDeg={way.turnDeg} size={size} tone={tone} />
-          <Text
-            testID='turn'
-            variant='strong'
-            tone={tone}
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={{ fontSize: Math.floor(arrow * 0.3) }}
-          >
-            {turnText(t, way.turnDeg)}
-          </Text>
-        </View>
+      <View className='flex-row flex-wrap justify-between gap-y-2'>
+        <TurnCue turnDeg={way.turnDeg} size={size} width={arrow} />
         <Readout
           testID='bearing'
           label={t('way.bearing')}
@@ -91,7 +69,6 @@ export default function WayFigures({ kind, place, width, children }) {
           width={main[2]}
         />
       </View>
-      {stale && <Caution icon='time' text={age ? t('way.old', { age }) : t('way.noPosition')} />}
       {light && (
         <Caution
           icon={light.kind === 'dark' ? 'moon' : 'partly-sunny'}

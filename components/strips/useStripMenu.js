@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useApp } from '../../stores/hooks.js'
 import useSize from '../useSize.js'
+import FixAge from './FixAge.js'
 import WayFigures from './WayFigures.js'
 
 function StripFigures({ strip }) {
   const [{ width }, onLayout] = useSize()
   return (
     <View className='min-h-24 gap-1.5 pb-1' onLayout={onLayout}>
+      <FixAge />
       {width > 0 && <WayFigures kind='strip' place={strip} width={width} />}
     </View>
   )

@@ -52,7 +52,7 @@ export default {
     leadTo: { snapshot: 'Lead to the snapshot', lastFlow: 'Lead to the last flow' },
     lastFlowMark: 'Flow stopped',
     old: 'Figures are {{age}} old',
-    noPosition: 'Waiting for a position',
+    noPosition: 'No position yet',
     sunset: 'ETA is close to sunset at {{time}}',
     dark: 'ETA is in the dark',
   },

@@ -46,6 +46,7 @@ function layoutFaults() {
       .filter(Boolean)
 
   const texts = boxes('div[dir=auto]')
+  if (texts.length < 20) faults.push('The panel is missing')
   texts.forEach((box, at) => {
     const { element, text } = box
     if (element.scrollWidth > element.clientWidth) faults.push(`Cut short: ${text}`)
@@ -87,15 +88,16 @@ for (const [choices, target] of [
   test(`Fly fits every size with the widest values: ${choices}`, async ({ page, pilot, unit }) => {
     test.slow()
     const far = travel(A, 262, 188000)
-    await pilot.tap('Settings')
-    for (const choice of choices) await pilot.choose(choice)
-    await pilot.tap('Back', 'Strips')
+    await pilot.tap('Strips')
     await pilot.importFile(
       'a.csv',
       `name,lat,lon,heading,elevation\nFar,${far.lat},${far.lon},88,20`
     )
     await pilot.tap('Add 1 strip', 'Back')
     await pilot.flyWith(unit, { targetRateLph: 200, swathWidthM: 60 })
+    await pilot.tap('More', 'Settings')
+    for (const choice of choices) await pilot.choose(choice)
+    await pilot.tap('Back')
     let count = 0
     unit.stream(() =>
       tel({ ...fieldPoint(0, 88.8), alt: 12500 + 5 * count++, flow: 8888, spray: true })

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { A, tel, travel } from '../../dev/driver/telemetry.js'
+import { A, fieldPoint, tel, travel } from '../../dev/driver/telemetry.js'
 import { download, expect, expectFigures, restart, sprayPass, test } from './fixtures.js'
 
 const HOME = travel(A, 57, 10000)
@@ -175,7 +175,7 @@ test('the whole trip: spray, snapshot, go home, refill, restart, resume, spray',
   await expectFigures(pilot, { bearing: 'At strip', area: '3.70', 'load-left': '1000', swath: '2' })
   await pilot.tap('Resume', 'Lead to the last flow')
 
-  unit.stream(straightRun({ acrossM: 21, fromM: 864 })())
+  unit.stream(tel(fieldPoint(864, 21)))
   await expectFigures(pilot, {
     swath: '1',
     'cross-track': '0.0',

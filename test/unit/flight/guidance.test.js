@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import range from 'lodash/range.js'
 import { A, fieldPoint, JOB, tel, travel } from '../../../dev/driver/telemetry.js'
 import { boundaryFault, fieldAreaHa, lineFault } from '../../../flight/jobRules.js'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import sortBy from 'lodash/sortBy.js'
 import { A, travel, WGS84 } from '../../../dev/driver/telemetry.js'
 import { daylightWarning } from '../../../flight/daylight.js'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { straightRun, WGS84 } from '../../../dev/driver/telemetry.js'
 import { logCsv, logKml } from '../../../formats/writeLog.js'
 import { reportCsv } from '../../../formats/writeReport.js'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { strToU8, zipSync } from 'fflate'
 import { StripFileError } from '../../../formats/stripLimits.js'
 import { holdsFor } from '../../support/seeded.js'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { tel } from '../../../dev/driver/telemetry.js'
 import { createDecoder } from '../../../link/decoder.js'
 import { readLine } from '../../../link/protocol.js'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { fieldPoint, JOB, straightRun, tel } from '../../../dev/driver/telemetry.js'
 import { startApp, startFlying } from '../../support/startApp.js'
 import { settle, UNIT } from '../../support/testServices.js'

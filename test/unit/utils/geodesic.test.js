@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { travel, WGS84 } from '../../../dev/driver/telemetry.js'
 import { geodesic } from '../../../utils/geodesic.js'
 import { stepLengthM } from '../../../utils/nearby.js'
