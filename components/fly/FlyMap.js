@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react'
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react'
 import { planOutline } from '../../flight/plan.js'
 import { MOVING_KN } from '../../flight/way.js'
 import { useApp, useInView, useLive, useSelect } from '../../stores/hooks.js'
@@ -16,17 +16,16 @@ function useAircraft(fix) {
   return fix && { lat: fix.lat, lon: fix.lon, headingDeg: parkedDeg ?? fix.headingDeg }
 }
 
-export default function FlyMap({ viewpoint, onStripTap, ...overlay }) {
+const MovingMap = memo(function MovingMap({
+  flight: { plan, runs },
+  live,
+  viewpoint,
+  onStripTap,
+  ...overlay
+}) {
   const { memory, strips } = useApp()
   const trackUp = useSelect('memory', (state) => state.trackUp)
-  const { plan, runs } = useInView('flight', (flight) => ({ plan: flight.plan, runs: flight.runs }))
   const target = useSelect('destination', (destination) => destination.target)
-  const live = useLive((state) => ({
-    fix: state.lastFix,
-    stale: state.sample !== null && !liveFix(state),
-    line: state.progress,
-    openRun: state.run,
-  }))
   const aircraft = useAircraft(live.fix)
   const wholeJob = useMemo(
     () => plan && [...planOutline(plan), ...coverageCorners(runs)],
@@ -57,4 +56,16 @@ export default function FlyMap({ viewpoint, onStripTap, ...overlay }) {
       {...overlay}
     />
   )
+})
+
+/** The lightbar and the figures take the first frame after a sample, and the map the next. */
+export default function FlyMap(props) {
+  const flight = useInView('flight', ({ plan, runs }) => ({ plan, runs }))
+  const live = useLive((state) => ({
+    fix: state.lastFix,
+    stale: state.sample !== null && !liveFix(state),
+    line: state.progress,
+    openRun: state.run,
+  }))
+  return <MovingMap flight={useDeferredValue(flight)} live={useDeferredValue(live)} {...props} />
 }

@@ -1,4 +1,5 @@
 import range from 'lodash/range.js'
+import { memo } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { LEDS_PER_SIDE } from '../../flight/guidance.js'
@@ -17,6 +18,10 @@ const LEDS = StyleSheet.create({
   lit: led(palette.caution),
   middle: led(palette.white, 24),
   middleOff: led(palette.control, 24),
+})
+
+const Led = memo(function Led({ look }) {
+  return <View style={LEDS[look]} />
 })
 
 /** The unit's lightbar, repeated. On the way to a strip it dims, so that only one cue steers. */
@@ -39,7 +44,7 @@ export default function Lightbar({ className = '' }) {
       style={{ opacity: dimmed ? 0.25 : 1 }}
     >
       {PLACES.map((place) => (
-        <View key={place} style={LEDS[look(place)]} />
+        <Led key={place} look={look(place)} />
       ))}
     </View>
   )

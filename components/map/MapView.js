@@ -1,20 +1,15 @@
 import { useLayoutEffect } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
-import { GestureDetector } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import { useApp, useSelect } from '../../stores/hooks.js'
 import Aeroplane from '../svg/Aeroplane.js'
-import touch from '../touch.js'
 import useSize from '../useSize.js'
 import { metresPerPoint } from './camera.js'
 import { CONTROL_PITCH, controlColumns } from './controlColumns.js'
 import CurrentSwath from './CurrentSwath.js'
 import Ground from './Ground.js'
 import ImageryLayer from './ImageryLayer.js'
-import MapControls from './MapControls.js'
+import MapFrame, { SceneContext } from './MapFrame.js'
 import Mark from './Mark.js'
-import useMapGestures from './useMapGestures.js'
 import { cameraFor } from './viewpoint.js'
 
 // An imagery provider's logo stands at the bottom of the map, and must stay in view.
@@ -29,85 +24,58 @@ const PADDING = 8
  * - `marks(camera)` draws above the ground and under the aircraft.
  * - `children` stack from the top. The buttons, or a `drawer`, take the room that they leave.
  */
-export default function MapView(props) {
-  const { viewpoint, places, ground, aircraft, stale, trackUp, onTrackUp, marks, drawer } = props
-  const { t } = useTranslation('map')
+export default function MapView({ places, ground, aircraft, stale, marks, ...frame }) {
+  const { viewpoint, trackUp } = frame
   const { services, diagnostics } = useApp()
   const hasImagery = useSelect('settings', ({ imagery }) => imagery && Boolean(services.Imagery))
   const [{ width, height }, onLayout] = useSize()
   const [room, onRoomLayout] = useSize()
-  const gestures = useMapGestures(viewpoint, props.onTap)
   const looking = useStore(viewpoint)
 
+  const canFollow = Boolean(aircraft)
   const paddingBottom = hasImagery ? LOGO_HEIGHT : PADDING
   const inset = {
     top: room.width ? height - paddingBottom - room.height : 0,
-    right: controlColumns(room, Boolean(aircraft)).length * CONTROL_PITCH,
+    right: controlColumns(room, canFollow).length * CONTROL_PITCH,
   }
   const camera = cameraFor(looking, { width, height, inset, places, aircraft, trackUp })
   useLayoutEffect(() => viewpoint.setShown(camera))
 
+  const scene = width > 0 && (
+    <>
+      {hasImagery && (
+        <ImageryLayer
+          Provider={services.Imagery}
+          camera={camera}
+          onFailure={(error) => diagnostics.note('warn', 'NO_IMAGERY', { cause: error.message })}
+        />
+      )}
+      <Ground camera={camera} {...ground} />
+      {ground?.plan && ground.line && (
+        <CurrentSwath
+          {...{ camera, aircraft }}
+          plan={ground.plan}
+          line={ground.line}
+          greyed={stale}
+        />
+      )}
+      {marks?.(camera)}
+      {aircraft && (
+        <Mark testID='aircraft' camera={camera} place={aircraft} headingDeg={aircraft.headingDeg}>
+          <Aeroplane size={48} tone={stale ? 'stale' : 'white'} />
+        </Mark>
+      )}
+    </>
+  )
+
   return (
-    <View testID='map' className='flex-1 overflow-hidden bg-ground' onLayout={onLayout}>
-      <GestureDetector gesture={gestures}>
-        <View
-          role='img'
-          aria-label={t('label')}
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-        >
-          {width > 0 && (
-            <View style={[StyleSheet.absoluteFill, touch.none]}>
-              {hasImagery && (
-                <ImageryLayer
-                  Provider={services.Imagery}
-                  camera={camera}
-                  onFailure={(error) =>
-                    diagnostics.note('warn', 'NO_IMAGERY', { cause: error.message })
-                  }
-                />
-              )}
-              <Ground camera={camera} {...ground} />
-              {ground?.plan && ground.line && (
-                <CurrentSwath
-                  {...{ camera, aircraft }}
-                  plan={ground.plan}
-                  line={ground.line}
-                  greyed={stale}
-                />
-              )}
-              {marks?.(camera)}
-              {aircraft && (
-                <Mark
-                  testID='aircraft'
-                  camera={camera}
-                  place={aircraft}
-                  headingDeg={aircraft.headingDeg}
-                >
-                  <Aeroplane size={48} tone={stale ? 'stale' : 'white'} />
-                </Mark>
-              )}
-            </View>
-          )}
-        </View>
-      </GestureDetector>
-      <View className='absolute inset-0 gap-2 p-2' style={[touch.childrenOnly, { paddingBottom }]}>
-        {props.children}
-        <View
-          className='flex-1 items-end justify-end'
-          style={touch.childrenOnly}
-          onLayout={onRoomLayout}
-        >
-          {drawer || (
-            <MapControls
-              {...{ viewpoint, trackUp, onTrackUp, room }}
-              mode={looking.mode}
-              canFollow={Boolean(aircraft)}
-              metresPerPoint={Number(metresPerPoint(camera).toPrecision(3))}
-            />
-          )}
-        </View>
-      </View>
-    </View>
+    <SceneContext value={scene}>
+      <MapFrame
+        {...frame}
+        {...{ onLayout, room, onRoomLayout, paddingBottom, canFollow }}
+        mode={looking.mode}
+        metresPerPoint={Number(metresPerPoint(camera).toPrecision(3))}
+      />
+    </SceneContext>
   )
 }

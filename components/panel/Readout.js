@@ -15,6 +15,41 @@ const unitEms = (text) =>
 const GAP = 3
 const POINTER_EMS = 0.7
 
+const ONE_LINE = { numberOfLines: 1, allowFontScaling: false }
+
+// These three stand still while the figure changes with each sample.
+const Label = memo(function Label({ text, tone, isSmall, trend }) {
+  return (
+    <View className='h-4 flex-row items-center gap-1'>
+      <Text
+        variant={tone === 'white' ? 'tag' : 'label'}
+        tone={tone}
+        {...ONE_LINE}
+        style={isSmall ? null : { fontSize: 14, lineHeight: 16 }}
+      >
+        {text}
+      </Text>
+      {trend}
+    </View>
+  )
+})
+
+const Small = memo(function Small({ text, tone, ...style }) {
+  return (
+    <Text variant='caption' tone={tone} {...ONE_LINE} style={{ ...style, flexShrink: 0 }}>
+      {text}
+    </Text>
+  )
+})
+
+const Pointer = memo(function Pointer(arrow) {
+  return (
+    <View className='self-center pt-0.5'>
+      <Arrow shape='triangle' {...arrow} />
+    </View>
+  )
+})
+
 /**
  * A label over a large figure with its unit. `parts` gives several, as `[figure, unit]`. The figure
  * is `size` points, or as near as fits in `width`. A `stacked` unit moves down beside the caption.
@@ -31,32 +66,20 @@ export default memo(function Readout(props) {
   const fontSize = Math.min(size, Math.floor((room + GAP) / ems))
   const lineHeight = Math.round(size * 1.12)
   const figureTone = stale ? 'stale' : (tone ?? 'white')
-  const small = { tone: stale ? 'stale' : tone, numberOfLines: 1, allowFontScaling: false }
+  const wordTone = stale ? 'stale' : tone
   const under = [stacked && props.unit, caption].filter(Boolean).join(' · ')
 
   return (
     <View accessible testID={testID} style={{ width }}>
-      <View className='h-4 flex-row items-center gap-1'>
-        <Text
-          variant={tone === 'white' ? 'tag' : 'label'}
-          {...small}
-          style={isSmall ? null : { fontSize: 14, lineHeight: 16 }}
-        >
-          {label}
-        </Text>
-        {props.trend}
-      </View>
+      <Label text={label} tone={wordTone} isSmall={isSmall} trend={props.trend} />
       <View className='flex-row items-baseline' style={{ height: lineHeight, gap: GAP }}>
         {pointDeg ? (
-          <View className='self-center pt-0.5'>
-            <Arrow
-              shape='triangle'
-              turnDeg={pointDeg}
-              size={fontSize * POINTER_EMS - GAP}
-              tone={figureTone}
-              label={props.pointLabel}
-            />
-          </View>
+          <Pointer
+            turnDeg={pointDeg}
+            size={fontSize * POINTER_EMS - GAP}
+            tone={figureTone}
+            label={props.pointLabel}
+          />
         ) : null}
         {parts.map(([figure, unit], index) => (
           <Fragment key={index}>
@@ -69,22 +92,17 @@ export default memo(function Readout(props) {
             >
               {figure}
             </Text>
-            {unit ? (
-              <Text variant='caption' {...small} style={{ fontSize: unitSize, flexShrink: 0 }}>
-                {unit}
-              </Text>
-            ) : null}
+            {unit ? <Small text={unit} tone={wordTone} fontSize={unitSize} /> : null}
           </Fragment>
         ))}
       </View>
       {under ? (
-        <Text
-          variant='caption'
-          {...small}
-          style={{ fontSize: isSmall ? 12 : 14, lineHeight: isSmall ? 14 : 18 }}
-        >
-          {under}
-        </Text>
+        <Small
+          text={under}
+          tone={wordTone}
+          fontSize={isSmall ? 12 : 14}
+          lineHeight={isSmall ? 14 : 18}
+        />
       ) : null}
     </View>
   )

@@ -1,4 +1,4 @@
-import { useContext } from 'react'
+import { memo, useContext, useDeferredValue } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
@@ -11,10 +11,10 @@ import { StaleContext } from './Readout.js'
 
 const STROKE = 2.5
 
-function Trace({ width, height }) {
+const Trace = memo(function Trace({ trend, width, height }) {
   const stale = useContext(StaleContext)
   const tolerancePct = useSelect('settings', (settings) => settings.tolerancePct)
-  const trend = useLive((live) => ({ points: live.trend })).points
+
   const point = ({ ageMs, deviationPct }) => {
     const x = (1 - ageMs / TREND_MS) * (width - STROKE)
     const y = height / 2 - onScale(deviationPct, tolerancePct) * (height / 2 - STROKE)
@@ -36,6 +36,12 @@ function Trace({ width, height }) {
       />
     </Svg>
   )
+})
+
+/** The trace is history, so it waits until the sample's figures are on screen. */
+function LiveTrace(size) {
+  const { trend } = useLive((live) => ({ trend: live.trend }))
+  return <Trace trend={useDeferredValue(trend)} {...size} />
 }
 
 /** The deviation over the last minute, across the tolerance band. Now is at the right. */
@@ -61,7 +67,7 @@ export default function Trend({ width, height }) {
         {t('trendSpan')}
       </Text>
       <View>
-        <Trace width={width} height={height} />
+        <LiveTrace width={width} height={height} />
       </View>
     </View>
   )
