@@ -1,7 +1,7 @@
 import { wrap360 } from '../utils/angles.js'
 import { readAngle, readPosition } from '../utils/coordinates.js'
 import { declinationAt } from '../utils/magnetic.js'
-import { decimalMarkOf, readNumber } from '../utils/numberEntry.js'
+import { decimalMarkOf, readNumber, withoutExponent } from '../utils/numberEntry.js'
 import { M_PER_FT } from '../utils/units.js'
 import { UNKNOWN } from './stripCollector.js'
 
@@ -38,7 +38,7 @@ export function elevationMarks(elevations, latitudes) {
 
 export function readElevationCell(text, column, marks) {
   if (NOT_GIVEN.test(text)) return UNKNOWN
-  const [, figure, metres, feet] = HEIGHT.exec(text)
+  const [, figure, metres, feet] = HEIGHT.exec(withoutExponent(text))
   const { value, error } = readNumber(figure, marks)
   if (error)
     return { error: error.code === 'numberAmbiguous' ? error : { code: 'notElevation', text } }
@@ -54,7 +54,7 @@ export const isRunwayNumber = (text, inRunwayColumn) =>
 
 export function readHeadingCell(text, column, position, nowMs) {
   if (NOT_GIVEN.test(text)) return UNKNOWN
-  const [, figure, , north] = HEADING.exec(text) ?? []
+  const [, figure, , north] = HEADING.exec(withoutExponent(text)) ?? []
   if (!figure) return { error: { code: 'notHeading', text } }
   const value = Number(figure.replace(',', '.'))
   const magnetic = north ? /m/i.test(north) : column.magnetic

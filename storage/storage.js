@@ -2,8 +2,10 @@ import { statementsFor, withChanges } from './changes.js'
 import { migrate } from './migrate.js'
 import { describeTables } from './tables.js'
 import { transaction } from './transaction.js'
+import { createWriter } from './writer.js'
 
-const SAVE_EVERY_MS = 500
+// Two and a half samples, so that a save falls between two of them.
+const SAVE_AFTER_MS = 500
 const RETRY_MS = 2000
 const ROWS_PER_READ = 1000
 
@@ -15,11 +17,12 @@ const ROWS_PER_READ = 1000
 export async function openStorage(db, clock, onFault = () => {}) {
   await migrate(db)
   const tables = await describeTables(db)
+  const write = createWriter(db)
   const held = new Map()
   let queue = Promise.resolve()
   let nextSave = null
   let timer = null
-  let triedMs = -Infinity
+  let dueMs
   let failing = false
 
   function enqueue(task) {
@@ -40,7 +43,7 @@ export async function openStorage(db, clock, onFault = () => {}) {
     try {
       await transaction(db, async () => {
         const changes = batch.map(([, change]) => change)
-        for (const statement of statementsFor(changes)) await db.runAsync(...statement)
+        for (const statement of statementsFor(changes)) await write(...statement)
       })
       for (const [key, change] of batch) if (held.get(key) === change) held.delete(key)
       if (failing) onFault(null)
@@ -55,16 +58,19 @@ export async function openStorage(db, clock, onFault = () => {}) {
   function save() {
     clock.clearTimeout(timer)
     timer = null
-    triedMs = clock.now()
     nextSave ??= enqueue(writeHeld)
     return nextSave
   }
 
   /** For each sample. It looks at the clock itself, since Android stops timers in the background. */
   function saveSoon() {
-    const waitMs = triedMs + (failing ? RETRY_MS : SAVE_EVERY_MS) - clock.now()
-    if (waitMs <= 0) save()
-    else timer ??= clock.setTimeout(save, waitMs)
+    if (timer === null) {
+      const waitMs = failing ? RETRY_MS : SAVE_AFTER_MS
+      dueMs = clock.now() + waitMs
+      timer = clock.setTimeout(save, waitMs)
+    } else if (clock.now() >= dueMs) {
+      save()
+    }
   }
 
   /** Rows in the order of their key, read a page at a time so that saves and samples go on. */

@@ -1,4 +1,4 @@
-import { MINUS_SIGNS } from './numberEntry.js'
+import { MINUS_SIGNS, withoutExponent } from './numberEntry.js'
 
 const MAX_LENGTH = 100
 const AXES = {
@@ -9,22 +9,20 @@ const NUMBER = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`
 const MINUTES = String.raw`(?:(?: ?[°:] ?|[ -])${NUMBER}(?:(?: ?[':] ?|[ -])${NUMBER}(?: ?")?| ?')?| ?°)`
 const ANGLE = new RegExp(`^([NSEW])? ?([+-])? ?${NUMBER}${MINUTES}? ?([NSEW])?$`)
 
+const BRACKETED = /^\s*[([]([^()[\]]*)[)\]]\s*$/
 const LABELLED = /^\s*lat[a-z]*[:=\s]*(.+?)[,;\s]+l[on][a-z]*[:=\s]*(.+)$/is
 
 const refuse = (code, details) => ({ error: { code, ...details } })
 
 /** Brings the many spellings of marks and hemispheres down to ° ' " and N S E W. */
 const normalise = (text) =>
-  text
-    .replace(MINUS_SIGNS, '-')
+  withoutExponent(text.replace(MINUS_SIGNS, '-'))
     .replace(/(m\s*[\d.,]+\s*)s/g, '$1"')
     .toUpperCase()
-    .replace(/^\s*(-?\d(?:\.\d+)?E-\d\d?)\s*$/, (_, tiny) => Number(tiny).toFixed(12))
     .replace(/NORTH|SOUTH|EAST|WEST/g, (word) => word[0])
     .replace(/[″”“]|['′’‘´`]{2}|SEC(?:OND)?S?/g, '"')
     .replace(/[º˚*]|DEG(?:REES?)?|D/g, '°')
     .replace(/[′’‘´`]|MIN(?:UTES?)?|M/g, "'")
-    .replace(/[()[\]]/g, ' ')
     .replace(/\s+/g, ' ')
     .trim()
 
@@ -57,6 +55,8 @@ function angleValue({ letter, sign, parts: written }, axis) {
 /** Reads a latitude (`axis` 'lat') or a longitude ('lon') to `{ value }` or `{ error }`. */
 export function readAngle(text, axis) {
   if (!text.trim()) return refuse('angleEmpty', { axis })
+  // A spreadsheet may write −33.912 as (33.912), and a person may mean nothing by the brackets.
+  if (BRACKETED.test(text)) return refuse('brackets')
   const angle = text.length <= MAX_LENGTH && matchAngle(normalise(text))
   return angle ? angleValue(angle, axis) : refuse('notAngle', { axis })
 }
@@ -87,7 +87,10 @@ function pairValue([first, second]) {
 
 /** Reads a pair to `{ value: { lat, lon } }` or `{ error }`. Without letters, latitude is first. */
 export function readPosition(text) {
-  const clean = text.length <= MAX_LENGTH ? normalise(text.replace(LABELLED, '$1; $2')) : ''
+  const clean =
+    text.length <= MAX_LENGTH
+      ? normalise(text.replace(BRACKETED, '$1').replace(LABELLED, '$1; $2'))
+      : ''
   if (/^[+-]?\d+,\d+$/.test(clean)) return refuse('pairAmbiguous')
   const readings = cuts(clean).map(pairValue)
   const sound = readings.filter((reading) => reading.value)
@@ -104,7 +107,7 @@ export function readPositionFields(fields) {
   const unread = ['lat', 'lon'].filter((field) => angles[field].error)
   for (const field of unread) {
     // "33 61" is a slip in the minutes, not the pair 33°N 61°E.
-    if (!['notAngle', 'fractionFirst'].includes(angles[field].error.code)) continue
+    if (!['notAngle', 'fractionFirst', 'brackets'].includes(angles[field].error.code)) continue
     const pair = readPosition(fields[field])
     if (pair.error?.code !== 'notPair') return { ...pair, field, pasted: true }
   }

@@ -2,6 +2,12 @@ export const MINUS_SIGNS = /[\u2010-\u2015\u2212]/g
 const PLAIN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/
 const GROUPED = /^([+-]?[1-9]\d{0,2}(?=([.,'’\s]))(?:\2\d{3})+)(?:(?!\2)[.,](\d+))?$/
 
+/** Writes out a spreadsheet's "-3.3912E+01". Any other text is left as it is. */
+export const withoutExponent = (text) =>
+  text.replace(/^\s*-?\d([.,]\d+)?E[+-]\d\d?\s*$/i, (number) =>
+    Number(number.replace(',', '.')).toFixed(12)
+  )
+
 /** The decimal mark that a number shows beyond doubt, or null. */
 export function decimalMarkOf(text) {
   const trimmed = text.trim()

@@ -11,6 +11,12 @@ import { StaleContext } from './Readout.js'
 
 const STROKE = 2.5
 
+// The trace moves a point or so for each sample, and a phone repaints all of it.
+const REDRAW_MS = 600
+const drawingOf = ({ trend, width, height }) =>
+  [Math.floor(trend.at(-1)?.rxMs / REDRAW_MS), width, height].join()
+const isSameDrawing = (before, now) => drawingOf(before) === drawingOf(now)
+
 const Trace = memo(function Trace({ trend, width, height }) {
   const stale = useContext(StaleContext)
   const tolerancePct = useSelect('settings', (settings) => settings.tolerancePct)
@@ -36,7 +42,7 @@ const Trace = memo(function Trace({ trend, width, height }) {
       />
     </Svg>
   )
-})
+}, isSameDrawing)
 
 /** The trace is history, so it waits until the sample's figures are on screen. */
 function LiveTrace(size) {

@@ -13,6 +13,7 @@ export default {
   wrongLetter_lat: 'A latitude is N or S, not {{letter}}.',
   wrongLetter_lon: 'A longitude is E or W, not {{letter}}.',
   signAndLetter: 'Use a sign or the letter {{letter}}, not both.',
+  brackets: 'Brackets may or may not mean a negative. Use a minus sign or a letter.',
   fractionFirst: 'Only the last of degrees, minutes and seconds can have decimals.',
   minutesRange: 'Minutes must be less than 60.',
   secondsRange: 'Seconds must be less than 60.',

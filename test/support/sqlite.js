@@ -14,14 +14,19 @@ export async function openSqlite(bytes) {
     return rows
   }
 
-  return {
+  const sqlite = {
     all,
+    run: async (sql, values) => void db.run(sql, values),
     execAsync: async (sql) => void db.exec(sql),
-    runAsync: async (sql, values) => void db.run(sql, values),
+    prepareAsync: async (sql) => ({
+      executeAsync: (values) => sqlite.run(sql, values),
+      finalizeAsync: async () => {},
+    }),
     getAllAsync: async (sql, values) => all(sql, values),
     fileBytes: () => db.export(),
     /** SQLite then fails with "database or disk is full" when it needs another page. */
     fillDisk: () => db.exec('PRAGMA max_page_count = 1'),
     freeDisk: () => db.exec('PRAGMA max_page_count = 1000000'),
   }
+  return sqlite
 }

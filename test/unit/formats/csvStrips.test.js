@@ -17,6 +17,7 @@ test.each([
   ['with a point for thousands', 'Name;Lat;Lon;Elevation\nHome;-33,912;147,221;1.000\n'],
   ['with tabs', 'name\tlat\tlng\talt\nHome\t-33.912\t147.221\t304.8 m\n'],
   ['under a title', 'Our strips, 2027\n\n\nname,lat,lon,elev\n\n Home , -33.912 ,147.221,1000ft\n'],
+  ['with exponents', 'name,lat,lon,elev,hdg\nHome,-3.3912E+01,1.47221e+02,1.00E+03,9.0E+01\n'],
   ['in minutes', "name,lat,lon,elev\nHome,S33 54.72,147°13.26'E,1000\n"],
   ['in seconds', `name,lat,lon,elev\nHome,33°54'43.2"S,147°13'15.6"E,1000\n`],
   ['with a pair in one cell', 'name,coordinates,elev\nHome,"-33.912, 147.221",1000\n'],
@@ -61,6 +62,7 @@ test('a heading of 360 is 0, and runway numbers are not taken for degrees', asyn
 test.each([
   ['Swapped,147.2,-33.9,1', /swapped/],
   ['Comma,-33.9,147.2,1,000', /more cells than the header/],
+  ['Accounts,(33.9),147.2,1', /Brackets may or may not mean a negative/],
   ['Words,-33.9,147.2,high', /“high” is not a number/],
   ['Orbit,-33.9,147.2,99999', /outside/],
   [',-33.9,147.2,1', /no name/],

@@ -23,10 +23,9 @@ function savedAreas(db) {
 
 /** Flies until the app has run so many SQL statements, and stops it dead in that transaction. */
 async function flyUntilKilled({ db, live, feed }, next, statements) {
-  const { runAsync } = db
+  const { run } = db
   let count = 0
-  db.runAsync = (sql, values) =>
-    ++count < statements ? runAsync(sql, values) : new Promise(() => {})
+  db.run = (sql, values) => (++count < statements ? run(sql, values) : new Promise(() => {}))
   while (count < statements) await feed(1, next)
   // What SQLite does with the journal when the file is next opened.
   await db.execAsync('ROLLBACK')

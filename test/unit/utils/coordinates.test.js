@@ -58,6 +58,7 @@ test.each([
   ['-33.9N 147.2E', /sign or the letter N/],
   ['33.9N 47.2S', /longitude is E or W/],
   ['33.5 20 S 147 13 E', /Only the last/],
+  ['(33.912), 147.221', /not a position/],
   ['33,147', /more than one way/],
   [`33°54'43.2"S`, /not a position/],
 ])('%s is refused with its cause', (text, cause) => {
@@ -67,6 +68,7 @@ test.each([
 test('a pair pasted into either field fills both', () => {
   for (const fields of [
     { lat: '-33.912, 147.221', lon: '' },
+    { lat: '(-33.912, 147.221)', lon: '' },
     { lat: '10', lon: 'S33 54.72 E147 13.26' },
   ]) {
     expect(readPositionFields(fields).value).toEqual(near(-33.912, 147.221))
