@@ -11,7 +11,7 @@ import WayFigures from './WayFigures.js'
 
 const PADDING = 10
 const ROOMS = {
-  tight: { header: '-my-2', gap: 2 },
+  tight: { header: '', gap: 2, button: { style: { minHeight: 40 }, hitSlop: { bottom: 16 } } },
   usual: { header: '-mb-1.5', gap: 6 },
   tall: { header: '', gap: 12 },
 }
@@ -65,7 +65,7 @@ export default function WayCard({ width, room = 'usual', actions, viewpoint }) {
   if (!target) return null
 
   const { kind, place } = target
-  const { header, gap } = ROOMS[room]
+  const { header, gap, button } = ROOMS[room]
   const title = place.name ?? t(`way.title.${kind}`, { swath: fixed(place.swathIndex) })
   return (
     <View
@@ -73,7 +73,7 @@ export default function WayCard({ width, room = 'usual', actions, viewpoint }) {
       className='shrink overflow-hidden rounded-xl bg-panel'
       style={{ width }}
     >
-      <View className={`flex-row ${header}`}>
+      <View className={`z-10 flex-row ${header}`}>
         <Pressable
           role='button'
           aria-label={t('way.choose', { title })}
@@ -92,8 +92,20 @@ export default function WayCard({ width, room = 'usual', actions, viewpoint }) {
           </View>
           <FixAge />
         </Pressable>
-        <Button kind='bare' icon='scan' label={t('way.fit')} onPress={viewpoint.frame} />
-        <Button kind='bare' icon='close' label={t('way.stop')} onPress={destination.stop} />
+        <Button
+          kind='bare'
+          icon='scan'
+          label={t('way.fit')}
+          onPress={viewpoint.frame}
+          {...button}
+        />
+        <Button
+          kind='bare'
+          icon='close'
+          label={t('way.stop')}
+          onPress={destination.stop}
+          {...button}
+        />
       </View>
       <ScrollView contentContainerStyle={{ paddingHorizontal: PADDING, paddingBottom: gap, gap }}>
         <WayFigures kind={kind} place={place} width={width - 2 * PADDING} tall={room === 'tall'}>
