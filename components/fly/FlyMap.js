@@ -49,7 +49,7 @@ const MovingMap = memo(function MovingMap({
       ground={{ plan, runs, line: live.line, openRun: live.openRun, boundary: plan?.boundary }}
       marks={(camera) => (
         <>
-          <WayMarks {...{ camera, aircraft, target }} />
+          <WayMarks {...{ camera, aircraft, target }} jobLastFlow={live.line?.lastFlow} />
           <StripMarks camera={camera} targetId={target?.place.id} />
         </>
       )}

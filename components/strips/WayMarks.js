@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual.js'
 import { useTranslation } from 'react-i18next'
 import { useSelect } from '../../stores/hooks.js'
 import { geodesic } from '../../utils/geodesic.js'
@@ -16,12 +17,17 @@ function WayLine({ camera, aircraft, place }) {
   return <Line testID='way-line' {...{ camera, from, to }} tone='way' width={5} />
 }
 
-/** The destination and the line to it, and where liquid last flowed before the snapshot in use. */
-export default function WayMarks({ camera, aircraft, target }) {
+/**
+ * The destination and the line to it, and where liquid last flowed before a snapshot: the one being
+ * flown to, or else the newest, until the job's own last flow has moved on from there.
+ */
+export default function WayMarks({ camera, aircraft, target, jobLastFlow }) {
   const { t } = useTranslation('strips')
   const homeId = useSelect('strips', ({ home }) => home?.id)
-  const newest = useSelect('snapshots', ({ snapshots }) => snapshots[0])
-  const lastFlow = (target?.snapshot ?? newest)?.lastFlow
+  const newest = useSelect('snapshots', ({ snapshots }) => snapshots[0]?.lastFlow)
+  const lastFlow = target?.snapshot
+    ? target.snapshot.lastFlow
+    : isEqual(newest, jobLastFlow) && newest
   return (
     <>
       {target && aircraft && <WayLine camera={camera} aircraft={aircraft} place={target.place} />}

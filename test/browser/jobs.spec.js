@@ -93,3 +93,19 @@ test('saving a job in other units changes nothing', async ({ pilot, unit }) => {
   unit.stream(tel())
   await expect.poll(() => unit.heard.at(-1)).toEqual({ type: 'target', lpm: 222.24 })
 })
+
+test('the device stays awake on every screen until the flight ends', async ({ page, pilot }) => {
+  await page.evaluate(() => {
+    window.locks = 0
+    navigator.wakeLock.request = async () => {
+      window.locks++
+      return { release: async () => window.locks-- }
+    }
+  })
+  const locks = () => page.evaluate(() => window.locks)
+  await pilot.flySimulator()
+  await pilot.tap('Back', 'Settings')
+  expect(await locks()).toBeGreaterThan(0)
+  await pilot.tap('Back', 'More for North paddock', 'End flight')
+  await expect.poll(locks).toBe(0)
+})

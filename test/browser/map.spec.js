@@ -1,5 +1,5 @@
 import { fieldPoint, tel } from '../../dev/driver/telemetry.js'
-import { expect, test } from './fixtures.js'
+import { expect, expectFigures, sprayPass, test } from './fixtures.js'
 
 test.use({ hasTouch: true })
 
@@ -38,4 +38,21 @@ test('the map turns, pans, follows again, and zooms by button and pinch', async 
   for (let apart = 50; apart <= 240; apart += 10) await fingers('touchMove', apart)
   await fingers('touchEnd')
   await expect(pilot.part('map-scale')).toHaveText(/^[25]0 m/)
+})
+
+test('a snapshot marks where flow stopped, until spraying goes on', async ({ pilot, unit }) => {
+  await pilot.flyWith(unit)
+  sprayPass(unit, { seconds: 6, flow: 222 })
+  unit.stream(tel(fieldPoint(420, 0)))
+  await expectFigures(pilot, { area: '0.74' })
+  await pilot.tap('Snapshot')
+  // 6 s at 120 kn is 370.4 m, and at this zoom a point is 0.992 m.
+  await expect
+    .poll(
+      async () => (await pilot.middleOf('last-flow-mark')).y - (await pilot.middleOf('aircraft')).y
+    )
+    .toBeCloseTo(50, 0)
+  sprayPass(unit, { seconds: 1, flow: 222, fromM: 370 })
+  unit.stream(tel(fieldPoint(440, 0)))
+  await expect(pilot.part('last-flow-mark')).toBeHidden()
 })
