@@ -4,9 +4,9 @@ import { awaitRadio, toLinkError } from './bleRadio.js'
 import { createLineLink } from './lineLink.js'
 import LinkError from './LinkError.js'
 
-export const SCAN_MS = 6000
+const SCAN_MS = 6000
 // Covers discovery and the first reads too, which the library's own time-out does not.
-export const BLE_CONNECT_TIMEOUT_MS = 12000
+const BLE_CONNECT_TIMEOUT_MS = 12000
 const LOW_LATENCY_SCAN = 2
 const DEFAULT_MTU = 23
 const WANTED_MTU = 185

@@ -1,6 +1,6 @@
 import { badLine, readLine } from './protocol.js'
 
-export const MAX_LINE_BYTES = 4096
+const MAX_LINE_BYTES = 4096
 const NEWLINE = 0x0a
 const RETURN = 0x0d
 

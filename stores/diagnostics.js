@@ -3,7 +3,7 @@ import i18n from '../localization/i18n.js'
 import { isoNow } from '../utils/clock.js'
 import { storeOf } from './store.js'
 
-export const MAX_MESSAGES = 2000
+const MAX_MESSAGES = 2000
 const BAD_LINE_EVERY_MS = 5000
 
 export const describeBadLine = ({ reason, field, excerpt }) =>

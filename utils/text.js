@@ -6,7 +6,7 @@ export const tidyLine = (text) => tidyText(text).replace(/\s+/g, ' ')
 export const tidyText = (text) => text.replace(UNPRINTABLE, '').replace(/\r\n?/g, '\n').trim()
 
 /** Counts an emoji as one character, as a person would. */
-export const characterCount = (text) => [...text].length
+const characterCount = (text) => [...text].length
 
 export const shorten = (text, length) =>
   characterCount(text) <= length

@@ -1,5 +1,5 @@
 export const M_PER_FT = 0.3048
-export const M_PER_NM = 1852
+const M_PER_NM = 1852
 export const MPS_PER_KN = M_PER_NM / 3600
 export const M2_PER_HA = 10000
 const M_PER_MI = 1609.344

@@ -29,7 +29,7 @@ export function tilesInView(camera, level) {
 }
 
 /** A point of the world in the tile's own coordinates, which stay small enough for 32-bit floats. */
-export const inTile = (tile, { x, y }) => ({
+const inTile = (tile, { x, y }) => ({
   x: (eastOf(tile.x, x) * tile.count + 0.5) * TILE_SIZE,
   y: ((y - tile.y) * tile.count + 0.5) * TILE_SIZE,
 })

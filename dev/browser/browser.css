@@ -6,8 +6,3 @@ body {
 [data-testid='map-ground'] {
   will-change: transform;
 }
-
-/* Nothing inside the map moves anything outside it. */
-[data-testid='map'] {
-  contain: strict;
-}
