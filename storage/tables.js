@@ -3,9 +3,9 @@ import sortBy from 'lodash/sortBy.js'
 const CODECS = {
   BOOLEAN: { write: Number, read: Boolean },
   JSON_TEXT: { write: JSON.stringify, read: JSON.parse },
-  FLOAT64_BLOB: {
-    write: (floats) => new Uint8Array(floats.buffer, floats.byteOffset, floats.byteLength),
-    read: (bytes) => new Float64Array(bytes.slice().buffer),
+  FLOATS_TEXT: {
+    write: (floats) => JSON.stringify(Array.from(floats)),
+    read: (text) => new Float64Array(JSON.parse(text)),
   },
 }
 

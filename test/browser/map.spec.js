@@ -43,10 +43,10 @@ test('the map turns, pans, follows again, and zooms by button and pinch', async 
 test('a snapshot marks where flow stopped, until spraying goes on', async ({ pilot, unit }) => {
   await pilot.flyWith(unit)
   sprayPass(unit, { seconds: 6, flow: 222 })
-  unit.stream(tel(fieldPoint(420, 0)))
+  unit.stream(tel(fieldPoint(432.3, 0)))
   await expectFigures(pilot, { area: '0.74' })
   await pilot.tap('Snapshot')
-  // 6 s at 120 kn is 370.4 m, and at this zoom a point is 0.992 m.
+  // Spray ends 6.2 s along at 120 kn, which is 382.7 m, and at this zoom a point is 0.992 m.
   await expect
     .poll(
       async () => (await pilot.middleOf('last-flow-mark')).y - (await pilot.middleOf('aircraft')).y

@@ -17,7 +17,7 @@ function savedAreas(db) {
     total('appliedAreaHa', 'progress'),
     total('areaHa', 'passes'),
     total('areaHa', 'logs'),
-    (total('length(points) / 16 - 1', 'coverage') * HA_PER_SECOND) / 5,
+    (total('json_array_length(points) / 2 - 1', 'coverage') * HA_PER_SECOND) / 5,
   ]
 }
 
