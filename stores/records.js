@@ -11,10 +11,11 @@ export const createRecords = ({ jobs, storage }) => ({
   },
   logs: () => storage.select('logs'),
   async log(id) {
-    const [[log], samples, runs] = await Promise.all([
-      storage.select('logs', { id }),
+    const [log] = await storage.select('logs', { id })
+    const [samples, runs] = await Promise.all([
       storage.select('logSamples', { logId: id }),
-      storage.select('coverage', { logId: id }),
+      // With the whole of its key's prefix, SQLite reads the runs in order and need not sort them.
+      storage.select('coverage', { jobId: log.jobId, source: log.source, logId: id }),
     ])
     return { ...log, job: jobs.find(log.jobId), samples, runs }
   },

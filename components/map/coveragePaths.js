@@ -48,13 +48,25 @@ function trackOf({ points }) {
   return track
 }
 
+const simplified = new WeakMap()
+
+/** A run's track with only the points that show at a tile's level, worked out once for all its tiles. */
+function simpleTrackOf(run, { count }) {
+  if (simplified.get(run)?.count !== count) {
+    simplified.set(run, {
+      count,
+      track: simplify(trackOf(run), SIMPLIFY_POINTS / TILE_SIZE / count),
+    })
+  }
+  return simplified.get(run).track
+}
+
 /**
  * Runs as strokes of their swath's width: `{ key, d, width, dry }`. An `exact` path keeps every
  * point, so that it stays the same in the tiles that a growing run has left behind.
  */
 export function coveragePaths(tile, runs, exact = false) {
   const pointsPerM = TILE_SIZE / tileWidthM(tile)
-  const tolerance = SIMPLIFY_POINTS / TILE_SIZE / tile.count
   const strokes = new Map()
   let passes = 0
   runs.forEach((run, index) => {
@@ -63,7 +75,7 @@ export function coveragePaths(tile, runs, exact = false) {
     const width = run.widthM * pointsPerM
     if (!strokes.has(key))
       strokes.set(key, { key, width, dry: run.dry, pen: createPen(tile, width) })
-    strokes.get(key).pen.draw(exact ? trackOf(run) : simplify(trackOf(run), tolerance))
+    strokes.get(key).pen.draw(exact ? trackOf(run) : simpleTrackOf(run, tile))
   })
   return [...strokes.values()]
     .map(({ pen, ...stroke }) => ({ ...stroke, d: pen.path() }))
