@@ -5,7 +5,7 @@ const SOURCE = `TEXT NOT NULL CHECK (source IN ('real', 'sim'))`
 
 /**
  * Step n takes a database from version n to n + 1. A released step never changes: add another.
- * The declared types BOOLEAN, JSON_TEXT and FLOATS_TEXT tell tables.js how to convert a column.
+ * The declared types BOOLEAN, JSON_TEXT and DEGREES_TEXT tell tables.js how to convert a column.
  * Use no BLOB: in a browser, expo-sqlite gives each as a view of memory that the next row overwrites.
  */
 export const MIGRATIONS = [
@@ -37,7 +37,7 @@ export const MIGRATIONS = [
     jobId ${owner('jobs')}, source ${SOURCE}, seq INTEGER NOT NULL,
     logId ${owner('logs')}, passSeq INTEGER NOT NULL, swathIndex INTEGER NOT NULL,
     widthM REAL NOT NULL, dry BOOLEAN NOT NULL, startedAt TEXT NOT NULL, endedAt TEXT NOT NULL,
-    points FLOATS_TEXT NOT NULL,
+    points DEGREES_TEXT NOT NULL,
     PRIMARY KEY (jobId, source, seq)
   );
   CREATE INDEX coverageByLog ON coverage (logId);

@@ -3,8 +3,9 @@ import sortBy from 'lodash/sortBy.js'
 const CODECS = {
   BOOLEAN: { write: Number, read: Boolean },
   JSON_TEXT: { write: JSON.stringify, read: JSON.parse },
-  FLOATS_TEXT: {
-    write: (floats) => JSON.stringify(Array.from(floats)),
+  // Eight decimals are about a millimetre.
+  DEGREES_TEXT: {
+    write: (list) => JSON.stringify(Array.from(list, (degrees) => Math.round(degrees * 1e8) / 1e8)),
     read: (text) => new Float64Array(JSON.parse(text)),
   },
 }
