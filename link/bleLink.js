@@ -44,6 +44,7 @@ export function createBleLink({ getManager, askPermission, clock }) {
 
     async function establish() {
       await released
+      if (closed) return
       manager = await radio()
       const connecting = ble().connectToDevice(id, { timeout: BLE_CONNECT_TIMEOUT_MS })
       timer = clock.setTimeout(() => fail(new LinkError('timeout')), BLE_CONNECT_TIMEOUT_MS)

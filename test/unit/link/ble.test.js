@@ -49,6 +49,15 @@ test.each([
   expect(rig.writes.map((bytes) => bytes.length)).toEqual(sizes)
 })
 
+test('a connect that is called off does not go on to wait for the radio', async () => {
+  const rig = phoneBle(clock, { state: 'Unknown' })
+  const connecting = rig.link.connect(rig.unit)
+  rig.link.disconnect()
+  await expect(connecting).rejects.toMatchObject({ kind: 'cancelled' })
+  await settle()
+  expect(rig.subscriptions()).toBe(0)
+})
+
 test('a unit that never answers times out', async () => {
   const rig = phoneBle(clock)
   rig.refuse('silence')
